@@ -1,0 +1,5 @@
+/** Hands a file of the `FileStore` to another app. Both methods reject when `path` is missing. */
+export interface FileViewer {
+  openFile(path: string, mimeType: string): Promise<void>;
+  shareFile(path: string, mimeType: string): Promise<void>;
+}
