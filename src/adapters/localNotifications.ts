@@ -1,4 +1,4 @@
-/** `denied` means that the system will not prompt again: only its settings can grant permission. */
+/** `undetermined`: the system can still prompt. `denied`: the user has to open its settings. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export type NotificationData = Record<string, unknown>;
