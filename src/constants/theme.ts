@@ -91,12 +91,5 @@ export const typography = {
   tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14 },
 } as const;
 
-/** Text inputs omit `lineHeight`, which misaligns single-line text on iOS. */
-export const inputTypography = {
-  fontFamily: fonts.regular,
-  fontSize: 16,
-  color: colors.text,
-} as const;
-
 /** Limit for text inside fixed-size elements such as the header, the tab bar and badges. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

@@ -1,0 +1,95 @@
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../constants/theme';
+import type { LabeledAction } from '../types/ui';
+import { Button } from './Button';
+import { DialogHost } from './DialogHost';
+import { SheetPanel } from './SheetPanel';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+export interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Runs after the sheet has left the screen. iOS cannot present a system picker before that. */
+  onClosed?: () => void;
+  /** A text button beside the title. */
+  action?: LabeledAction;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  /** `form` pads and spaces its children, `rows` is for ListRows, `list` for a virtualized list. */
+  layout?: 'form' | 'rows' | 'list';
+  children: ReactNode;
+}
+
+/** A modal unmounts its children once it is dismissed; its own `onDismiss` is limited to iOS. */
+function UnmountListener({ onUnmount }: { onUnmount?: () => void }): null {
+  const notifyUnmount = useEffectEvent(() => onUnmount?.());
+  useEffect(() => () => notifyUnmount(), []);
+  return null;
+}
+
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  onClosed,
+  action,
+  footer,
+  layout = 'form',
+  children,
+}: SheetProps): ReactElement {
+  const header = (
+    <View style={styles.header}>
+      <Text role="heading" variant="header" style={styles.title}>
+        {title}
+      </Text>
+      {action && <Button {...action} variant="text" />}
+    </View>
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      visible={isVisible}
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <SheetPanel header={header} isFullHeight={layout === 'list'} onClose={onClose}>
+        {layout === 'list' ? (
+          children
+        ) : (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={layout === 'form' && styles.form}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </SheetPanel>
+      <DialogHost />
+      <ToastHost isInModal />
+      <UnmountListener onUnmount={onClosed} />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: sizes.gutter,
+    paddingRight: spacing.sm,
+  },
+  title: { flex: 1 },
+  form: { gap: spacing.lg, paddingHorizontal: sizes.gutter },
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingTop: spacing.lg },
+});

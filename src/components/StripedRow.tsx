@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing, tones, type Tone } from '../constants/theme';
+import { Pill, type PillProps } from './Pill';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface StripedRowProps {
+  title: string;
+  pill: PillProps;
+  /** Defaults to the pill's tone. */
+  stripeTone?: Tone;
+  summary?: string;
+  /** Bottom left. */
+  caption?: string;
+  /** Bottom right, in bold. */
+  highlight?: string;
+  highlightTone?: Tone;
+  onPress: () => void;
+}
+
+/** The list row of an order or an inquiry. */
+export function StripedRow({
+  title,
+  pill,
+  stripeTone = pill.tone,
+  summary,
+  caption,
+  highlight,
+  highlightTone,
+  onPress,
+}: StripedRowProps): ReactElement {
+  return (
+    <Touchable feedback="highlight" onPress={() => onPress()} style={styles.row}>
+      <View style={[styles.stripe, { backgroundColor: tones[stripeTone].foreground }]} />
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <Text variant="row" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <Pill {...pill} />
+        </View>
+        {!!summary && (
+          <Text numberOfLines={1} style={styles.summary}>
+            {summary}
+          </Text>
+        )}
+        <View style={[styles.line, styles.footer]}>
+          <Text variant="caption" style={styles.caption}>
+            {caption}
+          </Text>
+          {!!highlight && (
+            <Text variant="captionStrong" tone={highlightTone}>
+              {highlight}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  stripe: { width: 4 },
+  content: {
+    flex: 1,
+    gap: spacing.xs,
+    paddingHorizontal: sizes.rowPadding,
+    paddingVertical: spacing.md,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  footer: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  title: { flex: 1 },
+  summary: { fontSize: 14 },
+  caption: { flexShrink: 1 },
+});
