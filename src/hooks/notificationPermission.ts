@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { NotificationPermission } from '../adapters/localNotifications';
+import { useServices } from '../context/ServicesContext';
+
+interface NotificationPermissionState {
+  /** Undefined until the system has answered. Read again on each return to the foreground. */
+  permission: NotificationPermission | undefined;
+  openSettings: () => void;
+}
+
+export function useNotificationPermission(): NotificationPermissionState {
+  const { adapters, reportError } = useServices();
+  const { data: permission } = useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: () => adapters.localNotifications.getPermission(),
+    networkMode: 'always',
+    staleTime: 0,
+  });
+  return {
+    permission,
+    openSettings: () => void adapters.localNotifications.openSystemSettings().catch(reportError),
+  };
+}
