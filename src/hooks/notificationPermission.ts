@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { NotificationPermission } from '../adapters/localNotifications';
 import { useServices } from '../context/ServicesContext';
+import { PERMISSION_QUERY_KEY } from '../services/push/pushRegistration';
 
 interface NotificationPermissionState {
   /** Undefined until the system has answered. Read again on each return to the foreground. */
@@ -12,7 +13,7 @@ interface NotificationPermissionState {
 export function useNotificationPermission(): NotificationPermissionState {
   const { adapters, reportError } = useServices();
   const { data: permission } = useQuery({
-    queryKey: ['notificationPermission'],
+    queryKey: PERMISSION_QUERY_KEY,
     queryFn: () => adapters.localNotifications.getPermission(),
     networkMode: 'always',
     staleTime: 0,

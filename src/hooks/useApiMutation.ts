@@ -4,7 +4,8 @@ import { useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { isApiError } from '../services/api/apiError';
 import { getErrorMessage, getFieldErrors } from '../services/api/errorMessage';
-import { checkOnline, showErrorToast, showRetryToast } from '../services/networkToasts';
+import { checkOnline, showRetryToast } from '../services/networkToasts';
+import { showErrorToast } from '../utils/toast';
 
 interface ApiMutationOptions<Result, Variables, Context> extends Pick<
   UseMutationOptions<Result, Error, Variables, Context>,
@@ -58,7 +59,7 @@ export function useApiMutation<Result, Variables = void, Context = unknown>({
     reportError(error);
     if (isApiError(error, 'refused')) {
       if (errorDisplay === 'toast') {
-        showErrorToast(error);
+        showErrorToast(getErrorMessage(error));
       }
     } else if (!isApiError(error, 'cancelled')) {
       showRetryToast(error, retry);

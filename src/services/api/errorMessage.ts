@@ -1,13 +1,13 @@
-import { t } from 'i18next';
-
+import { t } from '../../i18n';
 import { isApiError } from './apiError';
 
 /** Returns the cause of a failure in the user's words. */
 export function getErrorMessage(error: unknown): string {
-  if (!isApiError(error)) {
-    return t('network:errors.unexpected');
-  }
-  return error.kind === 'refused' ? error.body.message : t(`network:errors.${error.kind}`);
+  if (isApiError(error, 'refused')) return error.body.message;
+  if (isApiError(error, 'unreachable')) return t('common.errors.network');
+  if (isApiError(error, 'timeout')) return t('common.errors.timeout');
+  if (isApiError(error, 'server')) return t('common.errors.server');
+  return t('common.errors.unknown');
 }
 
 /** Returns the first validation message of each field, keyed by its dotted path. */

@@ -17,3 +17,8 @@ export function invalidateResource(queryClient: QueryClient, resource: Resource)
   const roots = resource in AFFECTED_ROOTS ? AFFECTED_ROOTS[resource] : [];
   roots.forEach((root) => void queryClient.invalidateQueries({ queryKey: [root] }));
 }
+
+/** For changes that may have been missed. A request in flight continues, so no screen loads twice. */
+export function invalidateAllResources(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+}

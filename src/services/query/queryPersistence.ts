@@ -5,7 +5,7 @@ import {
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
-import { useSessionStore } from '../../stores/session';
+import { isSignedIn } from '../../stores/session';
 import type { ErrorReporter } from '../errorReporter';
 import { createBoundedStorage, type StorageLimits } from './boundedStorage';
 import { QUERY_ROOTS } from './queryRoots';
@@ -45,8 +45,7 @@ function serializeQuery({ state, ...query }: PersistedQuery): string {
 }
 
 function isPersistable(query: Query): boolean {
-  const hasOwner = useSessionStore.getState().user !== null;
-  return hasOwner && QUERY_ROOTS.some((root) => root === query.queryKey[0]);
+  return isSignedIn() && QUERY_ROOTS.some((root) => root === query.queryKey[0]);
 }
 
 /** Writes each query to the device when its data changes, through a fetch or `setQueryData`. */
@@ -69,9 +68,11 @@ export function createQueryPersistence(
     if (!isPersistable(query)) {
       return;
     }
-    if (event.type === 'removed' || (event.type === 'updated' && event.action.type === 'setState' && query.state.data === undefined)) {
+    const actionType = event.type === 'updated' ? event.action.type : undefined;
+    const isDataCleared = actionType === 'setState' && query.state.data === undefined;
+    if (event.type === 'removed' || isDataCleared) {
       storage.removeItem(`${KEY_PREFIX}-${query.queryHash}`).catch(reportError);
-    } else if (event.type === 'updated' && event.action.type === 'success') {
+    } else if (actionType === 'success') {
       persister.persistQuery(query).catch(reportError);
     }
   });

@@ -1,0 +1,79 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, configure, renderAsync, renderHookAsync } from '@testing-library/react-native';
+import type { ComponentType, ReactNode } from 'react';
+
+import { DialogHost } from '../../src/components/DialogHost';
+import { ToastHost } from '../../src/components/ToastHost';
+import { ServicesProvider } from '../../src/context/ServicesContext';
+import { createTestServices, type TestServicesOptions } from './testServices';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// A response can arrive between two steps of a test, where React requires act().
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+const Stack = createStackNavigator();
+
+const PreviousScreen = () => null;
+
+function createWrapper({ services }: Awaited<ReturnType<typeof createTestServices>>) {
+  return function Wrapper({ children }: { children: ReactNode }) {
+    return (
+      <ServicesProvider services={services}>
+        {children}
+        <DialogHost />
+        <ToastHost />
+      </ServicesProvider>
+    );
+  };
+}
+
+interface RenderScreenOptions extends TestServicesOptions {
+  params?: object;
+}
+
+/**
+ * Renders a screen on top of a stack, with the real services and the toast and dialog hosts.
+ * `onNavigate` receives the name and params of each screen that it opens.
+ */
+export async function renderScreen<Props>(
+  Screen: ComponentType<Props>,
+  { params, ...options }: RenderScreenOptions = {},
+) {
+  const context = await createTestServices(options);
+  const navigationRef = createNavigationContainerRef();
+  const onNavigate = jest.fn();
+  await renderAsync(
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={{ index: 1, routes: [{ name: 'Previous' }, { name: 'Subject', params }] }}
+      onUnhandledAction={({ payload }) => {
+        const destination = payload as { name?: string; params?: object } | undefined;
+        onNavigate(destination?.name, destination?.params);
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+        <Stack.Screen name="Previous" component={PreviousScreen} />
+        <Stack.Screen name="Subject" component={Screen as ComponentType} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+    { wrapper: createWrapper(context) },
+  );
+  const hasGoneBack = () => navigationRef.getRootState()?.routes.length === 1;
+  return { ...context, onNavigate, hasGoneBack };
+}
+
+export async function renderHookWithServices<Result>(
+  useHook: () => Result,
+  options?: TestServicesOptions,
+) {
+  const context = await createTestServices(options);
+  const { result } = await renderHookAsync(useHook, { wrapper: createWrapper(context) });
+  return { ...context, result };
+}
+
+export async function setOnline(isOnline: boolean) {
+  await act(async () => onlineManager.setOnline(isOnline));
+}
