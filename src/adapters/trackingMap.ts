@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 
-import type { Coordinates } from '../types/geo';
+import type { Coordinates, TransportMode } from '../types/geo';
 
 export interface TrackingMapHandle {
   /** Fits the trail and both markers, and resumes following new positions. */
@@ -15,7 +15,7 @@ export interface MapMarker {
 /** The map fills its parent, and fits its content until the user pans or zooms. */
 export interface TrackingMapProps {
   ref?: Ref<TrackingMapHandle>;
-  transportMode: 'truck' | 'ship';
+  transportMode: TransportMode;
   vehicle: MapMarker | null;
   destination: MapMarker | null;
   /** Oldest position first. */

@@ -18,3 +18,5 @@ export interface Size {
   width: number;
   height: number;
 }
+
+export type TransportMode = 'truck' | 'ship';
