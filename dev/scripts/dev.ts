@@ -11,8 +11,12 @@ import {
   readServerEnvironment,
 } from './server';
 
-const { API_PORT = '8000', EXPO_PORT = '8081' } = process.env;
+const DEFAULT_API_PORT = '8000';
+
+const { API_PORT = DEFAULT_API_PORT, EXPO_PORT = '8081' } = process.env;
 const apiUrl = `http://localhost:${API_PORT}`;
+// Without an override, the dev entry calls the default port on the host that serves its bundle.
+const apiUrlOverride = API_PORT === DEFAULT_API_PORT ? undefined : apiUrl;
 const serverEnvironment = { PUBLIC_URL: apiUrl, ...readServerEnvironment() };
 
 assertServerInstalled();
@@ -34,6 +38,6 @@ runServices([
   ...createCeleryCommands(serverEnvironment, path.join(SERVER_DIRECTORY, 'var')),
   {
     command: `expo start dev --go --port ${EXPO_PORT}`,
-    env: { ...EXPO_DEFAULTS, EXPO_PUBLIC_API_PORT: API_PORT, ...process.env },
+    env: { ...EXPO_DEFAULTS, EXPO_PUBLIC_API_URL: apiUrlOverride, ...process.env },
   },
 ]);

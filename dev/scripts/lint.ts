@@ -9,11 +9,16 @@ import { assertServerInstalled, readServerEnvironment } from './server';
 // The slowest checks come first, so that the others fill the remaining cores.
 const CHECKS = [
   { name: 'eslint', command: 'eslint --max-warnings 0 .' },
-  { name: 'mypy', command: '.venv/bin/mypy', cwd: SERVER_DIRECTORY },
+  {
+    name: 'mypy',
+    command: '.venv/bin/mypy && MYPYPATH=.. .venv/bin/mypy --explicit-package-bases ../dev',
+    cwd: SERVER_DIRECTORY,
+  },
   { name: 'tsc', command: 'tsc --noEmit' },
   { name: 'prettier', command: 'prettier --check --cache --log-level warn .' },
   { name: 'knip', command: 'knip --no-progress' },
   { name: 'app-imports', command: 'depcruise App.tsx index.ts src dev' },
+  { name: 'server-imports', command: '.venv/bin/lint-imports --no-logo', cwd: SERVER_DIRECTORY },
   { name: 'api', command: 'tsx dev/scripts/generateApi.ts --check' },
   {
     name: 'migrations',

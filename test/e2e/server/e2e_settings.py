@@ -1,0 +1,13 @@
+"""The development settings, isolated from other servers that use the same Redis."""
+
+from config.settings import development
+from config.settings.development import *
+
+# Every test signs in, and Argon2 is slow by design.
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+
+if development.REDIS_URL:
+    REDIS_KEY_PREFIX = f"{development.DATABASES['default']['NAME']}:"
+    development.CACHES["default"]["KEY_PREFIX"] = REDIS_KEY_PREFIX
+    development.CHANNEL_LAYERS["default"]["CONFIG"]["prefix"] = REDIS_KEY_PREFIX
+    development.CELERY_BROKER_TRANSPORT_OPTIONS["global_keyprefix"] = REDIS_KEY_PREFIX
