@@ -1,0 +1,4 @@
+/** The number of unread chat messages across the user's conversations. */
+export function useUnreadChatCount(): number {
+  return 0;
+}
