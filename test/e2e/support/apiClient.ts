@@ -1,5 +1,8 @@
 import type { APIRequestContext } from '@playwright/test';
 
+import { getCredentials, type Account } from './accounts';
+import { API_URL } from './environment';
+
 type RequestOptions = Parameters<APIRequestContext['fetch']>[1];
 
 /** A JSON client for arranging and reading data. A 4xx or 5xx response throws with its body. */
@@ -41,4 +44,13 @@ export class ApiClient {
     });
     return response.status() === 204 ? (undefined as Body) : response.json();
   }
+}
+
+export async function signInWithApi(request: APIRequestContext, account: Account) {
+  const tokens = await new ApiClient(request, API_URL).post<{ access: string; refresh: string }>(
+    '/auth/login',
+    getCredentials(account),
+  );
+  const client = new ApiClient(request, API_URL, { Authorization: `Bearer ${tokens.access}` });
+  return { client, tokens };
 }

@@ -11,9 +11,16 @@ export interface OpenAppOptions {
   timezoneId?: string;
 }
 
-/** The state of a device whose token storage (dev/standIns/browserTokenStorage.ts) has `tokens`. */
-export function createStorageState(tokens: object, storage: Record<string, string> = {}) {
-  const entries = Object.entries({ 'standIn.authTokens': JSON.stringify(tokens), ...storage });
+/** Returns the storage of a device after a sign-in, as the token stand-in and the app write it. */
+export function createStorageState(
+  { tokens, user }: { tokens: object; user: object },
+  storage: Record<string, string> = {},
+) {
+  const entries = Object.entries({
+    'standIn.authTokens': JSON.stringify(tokens),
+    'session:user': JSON.stringify(user),
+    ...storage,
+  });
   const localStorage = entries.map(([name, value]) => ({ name, value }));
   return { cookies: [], origins: [{ origin: APP_URL, localStorage }] };
 }

@@ -1,11 +1,10 @@
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 
-import { getCredentials, type Account } from './accounts';
-import { ApiClient } from './apiClient';
+import type { Account } from './accounts';
+import { signInWithApi, type ApiClient } from './apiClient';
 import { createStorageState, type OpenAppOptions } from './app';
 import { collectBrowserErrors } from './browserErrors';
 import { ControlClient, type TestCompany } from './controlClient';
-import { API_URL } from './environment';
 import { installNetworkControl } from './network';
 
 interface Fixtures {
@@ -13,7 +12,6 @@ interface Fixtures {
   browserErrors: string[];
   /** Opens `path` on a new device that is signed in. Each call is another device. */
   openApp: (account: Account, path?: string, options?: OpenAppOptions) => Promise<Page>;
-  requestTokens: (account: Account) => Promise<{ access: string; refresh: string }>;
   createApiClient: (account: Account) => Promise<ApiClient>;
   /** Creates records and reads sent mail. */
   control: ControlClient;
@@ -39,23 +37,17 @@ export const test = baseTest.extend<Fixtures>({
     await use(context);
   },
 
-  requestTokens: async ({ request }, use) => {
-    const client = new ApiClient(request, API_URL);
-    await use((account) => client.post('/auth/login', getCredentials(account)));
+  createApiClient: async ({ request }, use) => {
+    await use(async (account) => (await signInWithApi(request, account)).client);
   },
 
-  createApiClient: async ({ request, requestTokens }, use) => {
-    await use(async (account) => {
-      const { access } = await requestTokens(account);
-      return new ApiClient(request, API_URL, { Authorization: `Bearer ${access}` });
-    });
-  },
-
-  openApp: async ({ browser, browserErrors, requestTokens, timezoneId }, use) => {
+  openApp: async ({ browser, browserErrors, request, timezoneId }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (account, path = '/', options = {}) => {
+      const { client, tokens } = await signInWithApi(request, account);
+      const user = await client.get<object>('/me');
       const context = await browser.newContext({
-        storageState: createStorageState(await requestTokens(account), options.storage),
+        storageState: createStorageState({ tokens, user }, options.storage),
         timezoneId: options.timezoneId ?? timezoneId,
       });
       contexts.push(context);

@@ -39,6 +39,8 @@ export async function dropSockets(page: Page) {
 /** Airplane mode. The app's own files still load, so `page.reload()` is a restart while offline. */
 export async function goOffline(page: Page) {
   getNetworkState(page).isOffline = true;
+  // Chromium treats a document that a route supplied as public, and keeps it from loopback hosts.
+  await page.context().grantPermissions(['local-network-access']);
   await page.route(`${APP_URL}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
