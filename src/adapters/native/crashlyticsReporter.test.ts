@@ -3,10 +3,11 @@ import { recordError } from '@react-native-firebase/crashlytics';
 import { createCrashlyticsReporter } from './crashlyticsReporter';
 
 const mockCrashlytics = { isCrashlyticsCollectionEnabled: true };
-const mockLibraryHandler = jest.fn();
+const libraryHandler = jest.fn();
+const mockInstallHandler = () => ErrorUtils.setGlobalHandler(libraryHandler);
 jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics() {
-    ErrorUtils.setGlobalHandler(mockLibraryHandler);
+    mockInstallHandler();
     return mockCrashlytics;
   },
   recordError: jest.fn(),
@@ -29,5 +30,5 @@ test.each([
 
   ErrorUtils.getGlobalHandler()(ERROR, true);
 
-  expect(mockLibraryHandler).toHaveBeenLastCalledWith(expect.objectContaining({ message }), true);
+  expect(libraryHandler).toHaveBeenLastCalledWith(expect.objectContaining({ message }), true);
 });
