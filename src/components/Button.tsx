@@ -88,7 +88,12 @@ const styles = StyleSheet.create({
   dangerSecondary: outline,
   text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
   dimmed: { opacity: opacities.disabled },
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },
 });

@@ -5,8 +5,10 @@ import { IconButton, type IconButtonProps } from './IconButton';
 import { ListRow, type ListRowProps } from './ListRow';
 import { ProgressBar } from './ProgressBar';
 
-interface FileRowProps
-  extends Pick<ListRowProps, 'title' | 'subtitle' | 'onPress' | 'accessibilityLabel' | 'children'> {
+interface FileRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'onPress' | 'accessibilityLabel' | 'children'
+> {
   /** Selects the type badge: a name with an extension, or the extension alone. */
   fileName: string;
   /** Replaces the type badge. */

@@ -4,8 +4,10 @@ import type { SelectOption } from '../types/ui';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { SelectSheet } from './SelectSheet';
 
-export interface OptionFieldProps<Value extends string>
-  extends Omit<SelectFieldProps, 'value' | 'onPress'> {
+export interface OptionFieldProps<Value extends string> extends Omit<
+  SelectFieldProps,
+  'value' | 'onPress'
+> {
   options: readonly SelectOption<Value>[];
   value?: Value | null;
   onChange: (value: Value) => void;

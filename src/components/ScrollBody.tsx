@@ -8,7 +8,10 @@ import { sizes, spacing } from '../constants/theme';
 /** Keeps the focused field and its error above an ActionBar that rests on the keyboard. */
 const KEYBOARD_CLEARANCE = 104;
 
-interface ScrollBodyProps extends Pick<ScrollViewProps, 'refreshControl' | 'contentContainerStyle'> {
+interface ScrollBodyProps extends Pick<
+  ScrollViewProps,
+  'refreshControl' | 'contentContainerStyle'
+> {
   children: ReactNode;
   /** Full-width content above the padded children. */
   hero?: ReactNode;

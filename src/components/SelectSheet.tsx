@@ -11,8 +11,10 @@ import { Sheet, type SheetProps } from './Sheet';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
 
-interface SelectSheetProps<Value extends string>
-  extends Pick<SheetProps, 'isVisible' | 'title' | 'onClose'> {
+interface SelectSheetProps<Value extends string> extends Pick<
+  SheetProps,
+  'isVisible' | 'title' | 'onClose'
+> {
   options: readonly SelectOption<Value>[];
   value?: Value | null;
   onSelect: (value: Value) => void;

@@ -10,12 +10,16 @@ import { useIsOnline } from '../hooks/connectivity';
 import { t } from '../i18n';
 import { hasErrorStatus } from '../services/api/apiError';
 import { getErrorMessage } from '../services/api/errorMessage';
+import type { LabeledAction } from '../types/ui';
 import { formatTimestamp } from '../utils/dates';
+import { joinDetails } from '../utils/format';
 import { showOfflineToast } from '../utils/toast';
 
 /** The part of a query result, plain or infinite, that determines what a screen shows. */
-export interface QueryState<Data>
-  extends Pick<UseQueryResult, 'error' | 'dataUpdatedAt' | 'isFetching' | 'isPlaceholderData'> {
+export interface QueryState<Data> extends Pick<
+  UseQueryResult,
+  'error' | 'dataUpdatedAt' | 'isFetching' | 'isPlaceholderData'
+> {
   data: Data | undefined;
   refetch: () => Promise<unknown>;
 }
@@ -25,20 +29,24 @@ export async function refetchIfOnline(query: QueryState<unknown>): Promise<void>
   else showOfflineToast();
 }
 
+function getRetryAction(query: QueryState<unknown>): LabeledAction {
+  return { label: t('common.actions.retry'), onPress: () => void query.refetch() };
+}
+
 /** States the age of cached data while offline or after a failed refetch. */
 export function QueryBanner({ query }: { query: QueryState<unknown> }): ReactElement | null {
   const isOnline = useIsOnline();
   if (query.isPlaceholderData || (isOnline && !query.error)) return null;
 
-  const time = formatTimestamp(query.dataUpdatedAt);
-  if (!isOnline) {
-    return <Banner icon="cloud-offline-outline" message={t('common.offline.banner', { time })} />;
-  }
+  const status = t(isOnline ? 'common.errors.refreshFailed' : 'common.offline.title');
+  // `dataUpdatedAt` is 0 for initial data of unknown age.
+  const dataAge =
+    query.dataUpdatedAt > 0 && t('common.dataAge', { time: formatTimestamp(query.dataUpdatedAt) });
   return (
     <Banner
-      icon="alert-circle-outline"
-      message={t('common.errors.refreshBanner', { time })}
-      action={{ label: t('common.actions.retry'), onPress: () => void query.refetch() }}
+      icon={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}
+      message={joinDetails(status, dataAge)}
+      action={isOnline ? getRetryAction(query) : undefined}
     />
   );
 }
@@ -65,7 +73,7 @@ function getFailureState(query: QueryState<unknown>, isOnline: boolean): EmptySt
     tone: 'red',
     title: t('common.errors.loadTitle'),
     hint: getErrorMessage(query.error),
-    action: { label: t('common.actions.retry'), onPress: () => void query.refetch() },
+    action: getRetryAction(query),
   };
 }
 

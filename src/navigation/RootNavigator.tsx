@@ -1,0 +1,52 @@
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
+import { Activity, useState, type ReactElement } from 'react';
+
+import { useSession } from '../hooks/session';
+import { AdministratorScreen } from '../screens/auth/AdministratorScreen';
+import { AuthNavigator } from './AuthNavigator';
+import { getLinkingOptions } from './linking';
+import { navigationTheme } from './navigationOptions';
+import { navigationRef, openPendingTarget } from './notificationRouter';
+import { RootStack } from './RootStack';
+
+const HOME_STATE: InitialState = { routes: [{ name: 'Tabs' }] };
+
+export function RootNavigator(): ReactElement {
+  const { status, user } = useSession();
+  // The launch link applies to the first sign-in only; a later one starts on the first tab.
+  const [isLaunchLinkHandled, setIsLaunchLinkHandled] = useState(false);
+
+  function handleReady(): void {
+    setIsLaunchLinkHandled(true);
+    openPendingTarget();
+  }
+
+  return (
+    <>
+      {user && (
+        // After session expiry the screens stay hidden with their state and without their effects,
+        // so the same user returns to them. The key discards them for any other identity.
+        <Activity
+          key={[user.id, user.role, user.company?.id].join()}
+          mode={status === 'signedIn' ? 'visible' : 'hidden'}
+        >
+          {user.role === 'admin' ? (
+            <AdministratorScreen />
+          ) : (
+            <NavigationContainer
+              ref={navigationRef}
+              theme={navigationTheme}
+              linking={getLinkingOptions(user.role)}
+              initialState={isLaunchLinkHandled ? HOME_STATE : undefined}
+              documentTitle={{ enabled: false }}
+              onReady={handleReady}
+            >
+              <RootStack role={user.role} />
+            </NavigationContainer>
+          )}
+        </Activity>
+      )}
+      {(status === 'signedOut' || status === 'expired') && <AuthNavigator />}
+    </>
+  );
+}
