@@ -1,0 +1,56 @@
+from rest_framework import serializers
+
+from apps.accounts.models import Role
+from apps.common.serializers import Serializer
+
+
+class LoginSerializer(Serializer):
+    email = serializers.CharField(max_length=254)
+    password = serializers.CharField(max_length=1024, trim_whitespace=False)
+
+
+class RefreshSerializer(Serializer):
+    refresh = serializers.CharField(max_length=2048)
+
+
+class ForgotPasswordSerializer(Serializer):
+    email = serializers.EmailField(max_length=254)
+
+
+class TokenPairSerializer(Serializer):
+    access = serializers.CharField()
+    refresh = serializers.CharField()
+
+
+class CompanySummarySerializer(Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+
+
+class AuthorSerializer(Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    role = serializers.ChoiceField(Role.choices)
+
+
+class ManagerSerializer(Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    email = serializers.CharField()
+
+
+class NotificationSettingsSerializer(Serializer):
+    notifyOrders = serializers.BooleanField(source="notify_orders")
+    notifyInquiries = serializers.BooleanField(source="notify_inquiries")
+
+
+class MeSerializer(Serializer):
+    id = serializers.UUIDField(source="user.id")
+    email = serializers.CharField(source="user.email")
+    name = serializers.CharField(source="user.name")
+    role = serializers.ChoiceField(Role.choices, source="user.role")
+    notifyOrders = serializers.BooleanField(source="user.notify_orders")
+    notifyInquiries = serializers.BooleanField(source="user.notify_inquiries")
+    company = CompanySummarySerializer(allow_null=True)
+    manager = ManagerSerializer(allow_null=True)
+    managedCompanies = CompanySummarySerializer(source="managed_companies", many=True)

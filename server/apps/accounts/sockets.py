@@ -1,0 +1,26 @@
+"""Addresses a user's open sockets through the channel layer."""
+
+from collections.abc import Iterable
+from typing import Any, Literal
+from uuid import UUID
+
+from channels.layers import get_channel_layer
+
+SocketName = Literal["push", "chat"]
+Frame = dict[str, Any]
+
+
+def get_group_name(socket_name: SocketName, user_id: UUID | str) -> str:
+    return f"{socket_name}.{user_id}"
+
+
+async def send_frame_to_users(
+    socket_name: SocketName, user_ids: Iterable[UUID | str], frame: Frame
+) -> None:
+    """Send `frame` to each open socket of `user_ids`. Raises while Redis is unavailable."""
+    channel_layer = get_channel_layer()
+    assert channel_layer is not None  # noqa: S101
+    for user_id in user_ids:
+        await channel_layer.group_send(
+            get_group_name(socket_name, user_id), {"type": "deliver_frame", "frame": frame}
+        )

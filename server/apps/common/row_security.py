@@ -1,0 +1,52 @@
+"""Migration operations for row-level security.
+
+Connections use RESTRICTED_ROLE, which has no privilege on a table until the table's migration
+calls one of these functions.
+"""
+
+from django.db.migrations import RunSQL
+
+RESTRICTED_ROLE = "millrace_app"
+
+# The scalar subqueries are evaluated once per statement, which keeps indexes usable.
+VISIBLE_COMPANY_IDS = "(SELECT get_visible_company_ids())::uuid[]"
+CURRENT_USER_ID = "(SELECT get_current_user_id())"
+
+IS_COMPANY_VISIBLE = f"company_id = ANY({VISIBLE_COMPANY_IDS})"
+IS_OWN_ROW = f"user_id = {CURRENT_USER_ID}"
+
+
+def build_parent_condition(*, table: str, column: str, parent_table: str) -> str:
+    """Return a condition that holds when the row that `column` references is visible."""
+    # A scalar subquery stays an index lookup; EXISTS can become a scan of parent_table.
+    return f"(SELECT true FROM {parent_table} parent WHERE parent.id = {table}.{column})"
+
+
+def restrict_rows(table: str, condition: str, *, privileges: str = "ALL") -> RunSQL:
+    """Allow `privileges` (ALL or one command) on the rows of `table` that meet `condition`."""
+    granted = "SELECT, INSERT, UPDATE, DELETE" if privileges == "ALL" else privileges
+    policy = f"allow_{privileges.lower()}"
+    return RunSQL(
+        f"ALTER TABLE {table} ENABLE ROW LEVEL SECURITY;"
+        f"CREATE POLICY {policy} ON {table} FOR {privileges} USING ({condition});"
+        f"GRANT {granted} ON {table} TO {RESTRICTED_ROLE};",
+        reverse_sql=f"REVOKE {granted} ON {table} FROM {RESTRICTED_ROLE};"
+        f"DROP POLICY {policy} ON {table};",
+    )
+
+
+def allow_reading(table: str) -> RunSQL:
+    """Allow SELECT on every row of `table`, which must hold no company's or user's data."""
+    return RunSQL(
+        f"GRANT SELECT ON {table} TO {RESTRICTED_ROLE};",
+        reverse_sql=f"REVOKE SELECT ON {table} FROM {RESTRICTED_ROLE};",
+    )
+
+
+def create_sequence(name: str, *, start: int) -> RunSQL:
+    """Create a sequence that requests may draw numbers from."""
+    return RunSQL(
+        f"CREATE SEQUENCE {name} START {start};"
+        f"GRANT USAGE ON SEQUENCE {name} TO {RESTRICTED_ROLE};",
+        reverse_sql=f"DROP SEQUENCE {name};",
+    )

@@ -1,0 +1,29 @@
+from apps.accounts.consumers import UserConsumer
+from apps.accounts.models import User
+from apps.accounts.sockets import Frame
+from apps.common.errors import ApplicationError
+from apps.notifications.frames import PushPongFrameSerializer
+from apps.notifications.selectors import has_registered_device, list_unacknowledged_notifications
+
+
+def build_pong_frame(user: User) -> Frame:
+    """Name the newest unacknowledged notification, so that the app detects a lost frame."""
+    notification_ids = list_unacknowledged_notifications(user=user).values_list("id", flat=True)
+    notification_id = notification_ids.first() if has_registered_device(user=user) else None
+    return PushPongFrameSerializer({"notification_id": notification_id}).data
+
+
+class PushConsumer(UserConsumer):
+    socket_name = "push"
+
+    async def handle_frame(self, frame: Frame) -> None:
+        if frame.get("type") != "ping":
+            raise ApplicationError("invalid_frame", 'This socket accepts only the type "ping".')
+        await self.send_frame(await self.run_as_user(build_pong_frame))
+
+    def can_receive(self, user: User, frame: Frame) -> bool:
+        if frame["type"] != "notification":
+            return True
+        notifications = list_unacknowledged_notifications(user=user)
+        is_pending = notifications.filter(id=frame["notification"]["id"]).exists()
+        return is_pending and has_registered_device(user=user)

@@ -1,0 +1,40 @@
+"""Builds the settings of PostgreSQL and Redis from their URLs."""
+
+from typing import Any
+
+from apps.common.row_security import RESTRICTED_ROLE
+from config.settings.environment import env
+
+REDIS_TIMEOUTS = {"socket_timeout": 1, "socket_connect_timeout": 1}
+
+
+def build_database_settings(url: str) -> dict[str, Any]:
+    database: dict[str, Any] = env.db_url_config(url)
+    database["ATOMIC_REQUESTS"] = True
+    database["OPTIONS"] = {
+        **database.get("OPTIONS", {}),
+        # The restricted role is the default, so code that enters no scope sees no rows.
+        "options": f"-c role={RESTRICTED_ROLE}",
+        "pool": {
+            "min_size": 1,
+            "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+            "timeout": 5,
+        },
+    }
+    return database
+
+
+def build_cache_settings(redis_url: str) -> dict[str, Any]:
+    return {
+        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "LOCATION": redis_url,
+        "OPTIONS": REDIS_TIMEOUTS,
+    }
+
+
+def build_channel_layer_settings(redis_url: str) -> dict[str, Any]:
+    return {
+        # RedisChannelLayer drops idle sockets and messages to a slow receiver.
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [{"address": redis_url, "socket_connect_timeout": 1}]},
+    }

@@ -1,0 +1,8 @@
+from pathlib import Path
+
+import environ
+
+SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
+
+env = environ.Env()
+environ.Env.read_env(SERVER_DIRECTORY / ".env")

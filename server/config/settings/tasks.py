@@ -1,0 +1,26 @@
+"""Celery settings that do not depend on the broker's address."""
+
+from config.settings.backends import REDIS_TIMEOUTS
+
+# Each task works from database rows and a periodic task picks up what is left, so a request
+# never waits for an unavailable broker and no task needs its result.
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_TIMEOUTS, "max_retries": 0}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+
+HOUR_SECONDS = 3600
+TASK_INTERVAL_SECONDS = {
+    "apps.notifications.tasks.deliver_notifications": 5,
+    "apps.notifications.tasks.mail_unacknowledged_notifications": 5,
+    "apps.accounts.tasks.send_password_mails": 30,
+    "apps.accounts.tasks.purge_expired_credentials": HOUR_SECONDS,
+    "apps.notifications.tasks.purge_old_notifications": HOUR_SECONDS,
+    "apps.attachments.tasks.purge_unused_attachments": HOUR_SECONDS,
+}
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": seconds, "options": {"expires": seconds}}
+    for task, seconds in TASK_INTERVAL_SECONDS.items()
+}
