@@ -12,8 +12,8 @@ import {
 } from './server';
 
 const DEFAULT_API_PORT = '8000';
-
-const { API_PORT = DEFAULT_API_PORT, EXPO_PORT = '8081' } = process.env;
+const API_PORT = process.env.API_PORT ?? DEFAULT_API_PORT;
+const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
 const apiUrl = `http://localhost:${API_PORT}`;
 // Without an override, the dev entry calls the default port on the host that serves its bundle.
 const apiUrlOverride = API_PORT === DEFAULT_API_PORT ? undefined : apiUrl;
