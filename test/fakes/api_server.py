@@ -1,0 +1,143 @@
+"""A stand-in for the API that can delay, drop or refuse requests. Prints its port on start."""
+
+import base64
+import json
+import logging
+import socket
+import time
+import uuid
+from dataclasses import dataclass, field
+from pathlib import Path
+from typing import Any
+
+import schemathesis
+from flask import Flask, Response, jsonify, request
+from flask.typing import ResponseReturnValue
+from werkzeug.serving import make_server
+
+OPENAPI = schemathesis.openapi.from_path(Path(__file__).parents[2] / "server" / "openapi.yaml")
+PASSWORD = "correct-password"
+USER = {
+    "id": "0b0e7f0e-51c4-4c57-9d5e-0d1b6a1f0001",
+    "email": "dana@bakery.example",
+    "name": "Dana Whitfield",
+    "role": "customer",
+    "company": {"id": "0b0e7f0e-51c4-4c57-9d5e-0d1b6a1f0002", "name": "Northgate Bakery"},
+    "manager": None,
+    "managedCompanies": [],
+    "notifyOrders": True,
+    "notifyInquiries": True,
+}
+
+
+@dataclass
+class State:
+    tokens: dict[str, str] = field(default_factory=dict)
+    # Maps a path to {"delayMs": int}, {"drop": true} or {"status": int}.
+    faults: dict[str, dict[str, Any]] = field(default_factory=dict)
+    requests: list[str] = field(default_factory=list)
+    violations: list[str] = field(default_factory=list)
+
+
+app = Flask(__name__)
+state = State()
+
+
+def create_error(status: int, code: str) -> ResponseReturnValue:
+    return {"code": code, "message": f"Failed with status {status}"}, status
+
+
+def issue_tokens() -> dict[str, str]:
+    issued_at = int(time.time())
+    claims = json.dumps({"iat": issued_at, "exp": issued_at + 900}).encode()
+    payload = base64.urlsafe_b64encode(claims).decode().rstrip("=")
+    state.tokens = {"access": f"header.{payload}.{uuid.uuid4()}", "refresh": str(uuid.uuid4())}
+    return state.tokens
+
+
+def is_control_request() -> bool:
+    return request.path.startswith("/control/")
+
+
+@app.before_request
+def apply_fault() -> ResponseReturnValue | None:
+    if is_control_request():
+        return None
+    state.requests.append(f"{request.method} {request.full_path.rstrip('?')}")
+    fault = state.faults.get(request.path, {})
+    time.sleep(fault.get("delayMs", 0) / 1000)
+    if fault.get("drop"):
+        request.environ["werkzeug.socket"].shutdown(socket.SHUT_RDWR)
+    return create_error(fault["status"], "injected_fault") if "status" in fault else None
+
+
+@app.after_request
+def validate_response(response: Response) -> Response:
+    """Records each response that openapi.yaml does not allow. 5xx responses are undocumented."""
+    if is_control_request() or response.status_code >= 500:
+        return response
+    label = f"{request.method} {request.path} {response.status_code}"
+    operation = OPENAPI[request.path][request.method]
+    definition = operation.responses.find_by_status_code(response.status_code)
+    if definition is None:
+        state.violations.append(f"{label}: undocumented status")
+    elif response.is_json:
+        resolved = definition.get_schema("application/json")
+        validator = definition.get_validator_for_schema(resolved.media_type, resolved.schema)
+        state.violations += [f"{label}: {error}" for error in validator.iter_errors(response.json)]
+    return response
+
+
+@app.post("/auth/login")
+def log_in() -> ResponseReturnValue:
+    is_valid = request.get_json()["password"] == PASSWORD
+    return issue_tokens() if is_valid else create_error(401, "invalid_credentials")
+
+
+@app.post("/auth/refresh")
+def refresh_tokens() -> ResponseReturnValue:
+    is_valid = request.get_json()["refresh"] == state.tokens.get("refresh")
+    return issue_tokens() if is_valid else create_error(401, "invalid_token")
+
+
+@app.post("/auth/logout")
+@app.get("/health/live")
+def return_no_content() -> ResponseReturnValue:
+    return "", 204
+
+
+@app.get("/me")
+def get_me() -> ResponseReturnValue:
+    is_valid = request.headers.get("Authorization") == f"Bearer {state.tokens.get('access')}"
+    return USER if is_valid else create_error(401, "invalid_token")
+
+
+@app.post("/control/reset")
+def reset_state() -> ResponseReturnValue:
+    global state
+    state = State()
+    return {}
+
+
+@app.post("/control/faults")
+def set_faults() -> ResponseReturnValue:
+    state.faults = request.get_json()
+    return {}
+
+
+@app.post("/control/revoke")
+def revoke_tokens() -> ResponseReturnValue:
+    state.tokens = {k: v for k, v in state.tokens.items() if k not in request.get_json()}
+    return {}
+
+
+@app.get("/control/log")
+def get_log() -> ResponseReturnValue:
+    return jsonify(requests=state.requests, violations=state.violations)
+
+
+if __name__ == "__main__":
+    logging.getLogger("werkzeug").setLevel(logging.ERROR)
+    server = make_server("127.0.0.1", 0, app, threaded=True)
+    print(server.port, flush=True)
+    server.serve_forever()

@@ -1,0 +1,23 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+
+const PYTHON_PATH = path.join(__dirname, '../../server/.venv/bin/python');
+
+/** Runs a fake on a free loopback port for the tests of one file. `url` is set in `beforeAll`. */
+export function setUpFakeProcess(scriptName: 'api_server.py' | 'echo_server.py') {
+  const fake = { url: '' };
+  let child: ChildProcess;
+
+  beforeAll(async () => {
+    child = spawn(PYTHON_PATH, [path.join(__dirname, scriptName)], {
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    const [port] = await once(child.stdout!, 'data');
+    fake.url = `http://127.0.0.1:${String(port).trim()}`;
+  });
+
+  afterAll(() => void child.kill());
+
+  return fake;
+}
