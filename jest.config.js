@@ -3,7 +3,6 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch,
-    roots: ['<rootDir>'],
     modulePathIgnorePatterns: ['<rootDir>/(server|dist|dev/dist|dev/package.json)'],
     testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(e2e|screenshots)/'],
     resolver: 'react-native-worklets/jest/resolver',
@@ -13,7 +12,7 @@ function createProject(platform, testMatch) {
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockModules.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/resetState.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     clearMocks: true,
   };
 }

@@ -1,8 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 
 import { useSessionStore } from '../../src/stores/session';
 import { resetUserStores } from '../../src/stores/userStore';
+
+// The preset reports version 1000.0.0, for which React Navigation loads a deprecated module.
+const [major, minor] = jest.requireActual('react-native/package.json').version.split('.').map(Number);
+Object.assign(Platform.constants.reactNativeVersion, { major, minor });
 
 beforeEach(async () => {
   onlineManager.setOnline(true);
