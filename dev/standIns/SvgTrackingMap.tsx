@@ -18,7 +18,7 @@ import { createMapProjection, panCamera } from './mapProjection';
 
 /** A test sets this `localStorage` key to `failed`. A phone has no `localStorage`. */
 const LOAD_RESULT_KEY = 'standIn.mapLoad';
-const MAP_COLORS = { water: '#CFE3F7', land: '#F4F2EC', coast: '#D5D9DC' };
+const MAP_COLORS = { water: '#CFE3F7', land: '#F4F2EC', outline: '#D5D9DC' };
 
 function getMarkerStyle(
   { x, y }: Point,
@@ -57,7 +57,7 @@ function SvgMap({ ref, viewport, ...props }: TrackingMapProps & { viewport: Size
       onResponderMove={continueDrag}
     >
       <Svg aria-hidden width={viewport.width} height={viewport.height}>
-        <Path d={projection.getLandPath()} fill={MAP_COLORS.land} stroke={MAP_COLORS.coast} />
+        <Path d={projection.getLandPath()} fill={MAP_COLORS.land} stroke={MAP_COLORS.outline} />
         <Path
           testID="map-trail"
           d={projection.getLinePath(trail)}

@@ -1,11 +1,11 @@
 import { geoMercator, geoPath, type GeoProjection } from 'd3-geo';
 import { feature } from 'topojson-client';
-import landJson from 'world-atlas/land-50m.json';
+import countriesJson from 'world-atlas/countries-50m.json';
 
 import type { Coordinates, MapCamera, Point, Size } from '../../src/types/geo';
 import { getWorldSize, projectCoordinates, unprojectPoint } from '../../src/utils/geo';
 
-const topology = landJson as unknown as Parameters<typeof feature>[0];
+const topology = countriesJson as unknown as Parameters<typeof feature>[0];
 
 export interface MapProjection {
   getLandPath(): string;
@@ -30,7 +30,7 @@ export function createMapProjection(camera: MapCamera, viewport: Size): MapProje
   const mercator = createMercator(camera, viewport);
   const buildPath = geoPath(mercator);
   return {
-    getLandPath: () => buildPath(feature(topology, 'land')) ?? '',
+    getLandPath: () => buildPath(feature(topology, 'countries')) ?? '',
     getLinePath: (route) =>
       buildPath({ type: 'LineString', coordinates: route.map(({ lat, lng }) => [lng, lat]) }) ?? '',
     getPoint({ lat, lng }) {
