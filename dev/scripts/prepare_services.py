@@ -33,16 +33,12 @@ def create_database(database_url: str, *, recreate: bool) -> None:
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument(
-        "--recreate", action="store_true", help="drop the database first"
-    )
+    parser.add_argument("--recreate", action="store_true", help="drop the database first")
     arguments = parser.parse_args()
     try:
         create_database(os.environ["DATABASE_URL"], recreate=arguments.recreate)
         if redis_url := os.environ.get("REDIS_URL"):
-            redis.Redis.from_url(
-                redis_url, socket_connect_timeout=CONNECT_TIMEOUT_SECONDS
-            ).ping()
+            redis.Redis.from_url(redis_url, socket_connect_timeout=CONNECT_TIMEOUT_SECONDS).ping()
     except psycopg.Error as error:
         sys.exit(
             f"Cannot use PostgreSQL at DATABASE_URL ({str(error).splitlines()[0]}). "
@@ -50,9 +46,7 @@ def main() -> None:
             f"sudo -u postgres createuser --createdb --createrole {getpass.getuser()}"
         )
     except redis.RedisError as error:
-        sys.exit(
-            f"Cannot use Redis at REDIS_URL ({error}). Start Redis or unset REDIS_URL."
-        )
+        sys.exit(f"Cannot use Redis at REDIS_URL ({error}). Start Redis or unset REDIS_URL.")
 
 
 if __name__ == "__main__":

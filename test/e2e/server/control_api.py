@@ -6,43 +6,39 @@ import sys
 from contextlib import suppress
 from pathlib import Path
 from urllib.request import urlopen
-from uuid import uuid4
 from wsgiref.simple_server import WSGIRequestHandler, make_server
 
 import django
-from apps.common.database import system_scope
 from django.apps import apps
 from django.conf import settings
-from django.contrib.auth.hashers import make_password
-from django.utils import timezone
 from django.utils.module_loading import import_string
 from flask import Flask, request
+
+from apps.common.database import system_scope
 
 PASSWORD = "end-to-end-password"
 MAIL_SEPARATOR = b"\n" + b"-" * 79 + b"\n"
 
 app = Flask(__name__)
+app.json.default = str  # Dates in ISO format; Flask's default is the HTTP format.
 
 
-def create_user(name, role, company=None):
-    return apps.get_model("accounts.User").objects.create(
-        email=f"{role}-{uuid4().hex[:8]}@e2e.example",
-        name=name,
-        role=role,
-        company=company,
-        password=make_password(PASSWORD),
-        activated_at=timezone.now(),
-    )
+def create_record(factory_path, **fields):
+    """Call a factory under server/tests/ and return the stored row with its model's label."""
+    arguments = {name: resolve_reference(value) for name, value in fields.items()}
+    record = import_string(f"tests.{factory_path}")(**arguments)
+    return {**type(record).objects.values().get(pk=record.pk), "model": record._meta.label}
 
 
-def serialize_user(user):
-    return {"id": user.id, "name": user.name, "email": user.email, "password": PASSWORD}
-
-
-def resolve_field(value):
-    if isinstance(value, dict) and value.keys() == {"model", "id"}:
-        return apps.get_model(value["model"]).objects.get(id=value["id"])
+def resolve_reference(value):
+    if isinstance(value, dict) and value.keys() >= {"model", "id"}:
+        return apps.get_model(value["model"]).objects.get(pk=value["id"])
     return value
+
+
+def create_user(factory_name, **fields):
+    user = create_record(f"accounts.factories.{factory_name}", password=PASSWORD, **fields)
+    return {**user, "password": PASSWORD}
 
 
 @app.get("/ready")
@@ -56,37 +52,25 @@ def get_readiness():
 
 @app.post("/companies")
 @system_scope()
-def create_company():
-    customer_number = uuid4().hex[:8].upper()
-    manager = create_user("Marta Lindqvist", "manager")
-    company = apps.get_model("accounts.Company").objects.create(
-        customer_number=customer_number,
-        name=f"Bakery {customer_number}",
-        manager=manager,
-    )
+def post_company():
+    manager = create_user("ManagerFactory", name="Marta Lindqvist")
+    company = create_record("accounts.factories.CompanyFactory", manager=manager)
     return {
-        "id": company.id,
-        "name": company.name,
-        "customerNumber": customer_number,
-        "customer": serialize_user(create_user("Clara Novak", "customer", company)),
-        "colleague": serialize_user(create_user("Owen Baptiste", "customer", company)),
-        "manager": serialize_user(manager),
+        **company,
+        "customer": create_user("CustomerFactory", name="Clara Novak", company=company),
+        "colleague": create_user("CustomerFactory", name="Owen Baptiste", company=company),
+        "manager": manager,
     }
 
 
 @app.post("/records/<factory_path>")
 @system_scope()
-def create_record(factory_path):
-    fields = {name: resolve_field(value) for name, value in request.json.items()}
-    record = import_string(f"tests.{factory_path}")(**fields)
-    return {
-        field.attname: field.value_to_string(record)
-        for field in record._meta.concrete_fields
-    }
+def post_record(factory_path):
+    return create_record(factory_path, **request.json)
 
 
 @app.get("/mail")
-def list_mail():
+def get_mail():
     messages = [
         email.message_from_bytes(content, policy=email.policy.default)
         for path in sorted(Path(settings.EMAIL_FILE_PATH).glob("*.log"))
@@ -111,8 +95,6 @@ class QuietRequestHandler(WSGIRequestHandler):
 if __name__ == "__main__":
     django.setup()
     # One thread, so one database connection serves every request.
-    server = make_server(
-        "127.0.0.1", int(sys.argv[1]), app, handler_class=QuietRequestHandler
-    )
+    server = make_server("127.0.0.1", int(sys.argv[1]), app, handler_class=QuietRequestHandler)
     with suppress(KeyboardInterrupt):
         server.serve_forever()

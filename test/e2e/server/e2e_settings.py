@@ -1,7 +1,7 @@
 """The development settings, isolated from other servers that use the same Redis."""
 
 from config.settings import development
-from config.settings.development import *
+from config.settings.development import *  # noqa: F403
 
 # Every test signs in, and Argon2 is slow by design.
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]

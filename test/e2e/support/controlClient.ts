@@ -4,15 +4,20 @@ import type { Credentials } from './accounts';
 import { ApiClient } from './apiClient';
 import { CONTROL_URL } from './environment';
 
-export interface TestUser extends Credentials {
+/** A database row by column name, such as `number` or `company_id`. */
+export interface DatabaseRecord {
   id: string;
+  model: string;
+  [column: string]: unknown;
+}
+
+export interface TestUser extends DatabaseRecord, Credentials {
   name: string;
 }
 
-export interface TestCompany {
-  id: string;
+export interface TestCompany extends DatabaseRecord {
   name: string;
-  customerNumber: string;
+  customer_number: string;
   customer: TestUser;
   colleague: TestUser;
   manager: TestUser;
@@ -22,9 +27,6 @@ export interface Mail {
   subject: string;
   text: string;
 }
-
-/** A database row by column name, such as `number` or `company_id`. */
-export type DatabaseRecord = { id: string } & Record<string, string>;
 
 // A notification is mailed 15 s after its cause, by a task that runs every 5 s.
 const MAIL_TIMEOUT_MS = 30_000;
@@ -43,10 +45,10 @@ export class ControlClient {
 
   /**
    * Calls a factory under server/tests/, such as 'orders.factories.OrderFactory', with `fields`.
-   * A field value `{ model: 'accounts.Company', id }` is passed as that record.
+   * A field's value may be a record that this client returned.
    */
-  createRecord(factoryPath: string, fields: object = {}) {
-    return this.client.post<DatabaseRecord>(`/records/${factoryPath}`, fields);
+  createRecord<Columns = object>(factoryPath: string, fields: object = {}) {
+    return this.client.post<DatabaseRecord & Columns>(`/records/${factoryPath}`, fields);
   }
 
   /** Returns the mail sent to `recipient`, oldest first. */
