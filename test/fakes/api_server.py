@@ -7,15 +7,13 @@ import socket
 import time
 import uuid
 from dataclasses import dataclass, field
-from pathlib import Path
 from typing import Any
 
-import schemathesis
 from flask import Flask, Response, jsonify, request
 from flask.typing import ResponseReturnValue
+from tests.support.openapi import DOCUMENT, get_validator
 from werkzeug.serving import make_server
 
-OPENAPI = schemathesis.openapi.from_path(Path(__file__).parents[2] / "server" / "openapi.yaml")
 PASSWORD = "correct-password"
 USER = {
     "id": "0b0e7f0e-51c4-4c57-9d5e-0d1b6a1f0001",
@@ -71,20 +69,23 @@ def apply_fault() -> ResponseReturnValue | None:
     return create_error(fault["status"], "injected_fault") if "status" in fault else None
 
 
+def find_violations(response: Response) -> list[str]:
+    status = str(response.status_code)
+    documented = DOCUMENT["paths"][request.path][request.method.lower()]["responses"]
+    definition = documented.get(status) or documented.get(f"{status[0]}XX")
+    if definition is None:
+        return [f"undocumented status {status}"]
+    if "content" not in definition:
+        return []
+    validator = get_validator(definition["content"]["application/json"]["schema"]["$ref"])
+    return [error.message for error in validator.iter_errors(response.json)]
+
+
 @app.after_request
 def validate_response(response: Response) -> Response:
-    """Records each response that openapi.yaml does not allow. 5xx responses are undocumented."""
-    if is_control_request() or response.status_code >= 500:
-        return response
-    label = f"{request.method} {request.path} {response.status_code}"
-    operation = OPENAPI[request.path][request.method]
-    definition = operation.responses.find_by_status_code(response.status_code)
-    if definition is None:
-        state.violations.append(f"{label}: undocumented status")
-    elif response.is_json:
-        resolved = definition.get_schema("application/json")
-        validator = definition.get_validator_for_schema(resolved.media_type, resolved.schema)
-        state.violations += [f"{label}: {error}" for error in validator.iter_errors(response.json)]
+    """Record each response that openapi.yaml does not allow."""
+    if not is_control_request():
+        state.violations += [f"{request.path}: {text}" for text in find_violations(response)]
     return response
 
 
@@ -127,7 +128,8 @@ def set_faults() -> ResponseReturnValue:
 
 @app.post("/control/revoke")
 def revoke_tokens() -> ResponseReturnValue:
-    state.tokens = {k: v for k, v in state.tokens.items() if k not in request.get_json()}
+    for kind in request.get_json():
+        del state.tokens[kind]
     return {}
 
 

@@ -2,7 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-const PYTHON_PATH = path.join(__dirname, '../../server/.venv/bin/python');
+import { PYTHON_PATH, SERVER_DIRECTORY } from '../../dev/scripts/paths';
 
 /** Runs a fake on a free loopback port for the tests of one file. `url` is set in `beforeAll`. */
 export function setUpFakeProcess(scriptName: 'api_server.py' | 'echo_server.py') {
@@ -11,6 +11,7 @@ export function setUpFakeProcess(scriptName: 'api_server.py' | 'echo_server.py')
 
   beforeAll(async () => {
     child = spawn(PYTHON_PATH, [path.join(__dirname, scriptName)], {
+      env: { ...process.env, PYTHONPATH: SERVER_DIRECTORY },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     const [port] = await once(child.stdout!, 'data');

@@ -1,7 +1,7 @@
 import type { Me, Schemas } from '../../types/api';
 import type { ApiClient } from './client';
 
-export type MeChanges = Schemas['PatchedMeRequest'];
+export type MeChanges = Schemas['PatchedNotificationSettingsRequest'];
 
 export async function fetchMe(api: ApiClient): Promise<Me> {
   const response = await api.get<Me>('/me');

@@ -4,7 +4,7 @@ import type { ApiClient } from '../api/client';
 import { acknowledgeNotifications, fetchPendingNotifications } from '../api/notifications';
 
 const MAX_SHOWN_ID_COUNT = 500;
-const ACKNOWLEDGE_BATCH_SIZE = 50;
+const ACKNOWLEDGE_BATCH_SIZE = 500;
 
 /** Receives the notifications that this device has not shown, oldest first. */
 export type NotificationPresenter = (notifications: Notification[]) => Promise<void> | void;
