@@ -4,9 +4,9 @@ import { App } from './App';
 import { navigationRef } from './src/navigation/notificationRouter';
 import type { Me } from './src/types/api';
 import { createNotification } from './test/support/factories';
-import './test/support/render';
 import { createTestServices } from './test/support/testServices';
 
+jest.useFakeTimers();
 jest.mock('expo-linking', () => ({ getLinkingURL: () => null }));
 
 const notification = createNotification();

@@ -7,13 +7,17 @@ import socket
 import time
 import uuid
 from dataclasses import dataclass, field
+from pathlib import Path
 from typing import Any
 
+import yaml
 from flask import Flask, Response, jsonify, request
 from flask.typing import ResponseReturnValue
-from tests.support.openapi import DOCUMENT, get_validator
+from jsonschema import Draft202012Validator
 from werkzeug.serving import make_server
 
+OPENAPI_PATH = Path(__file__).parents[2] / "server" / "openapi.yaml"
+OPENAPI = yaml.load(OPENAPI_PATH.read_text(), yaml.CSafeLoader)
 PASSWORD = "correct-password"
 USER = {
     "id": "0b0e7f0e-51c4-4c57-9d5e-0d1b6a1f0001",
@@ -71,13 +75,14 @@ def apply_fault() -> ResponseReturnValue | None:
 
 def find_violations(response: Response) -> list[str]:
     status = str(response.status_code)
-    documented = DOCUMENT["paths"][request.path][request.method.lower()]["responses"]
+    documented = OPENAPI["paths"][request.path][request.method.lower()]["responses"]
     definition = documented.get(status) or documented.get(f"{status[0]}XX")
     if definition is None:
         return [f"undocumented status {status}"]
     if "content" not in definition:
         return []
-    validator = get_validator(definition["content"]["application/json"]["schema"]["$ref"])
+    schema = definition["content"]["application/json"]["schema"]
+    validator = Draft202012Validator({**schema, "components": OPENAPI["components"]})
     return [error.message for error in validator.iter_errors(response.json)]
 
 

@@ -1,8 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
 import path from 'node:path';
 
-import { PYTHON_PATH, SERVER_DIRECTORY } from '../../dev/scripts/paths';
+import { PYTHON_PATH } from '../../dev/scripts/paths';
 
 /** Runs a fake on a free loopback port for the tests of one file. `url` is set in `beforeAll`. */
 export function setUpFakeProcess(scriptName: 'api_server.py' | 'echo_server.py') {
@@ -11,10 +10,13 @@ export function setUpFakeProcess(scriptName: 'api_server.py' | 'echo_server.py')
 
   beforeAll(async () => {
     child = spawn(PYTHON_PATH, [path.join(__dirname, scriptName)], {
-      env: { ...process.env, PYTHONPATH: SERVER_DIRECTORY },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
-    const [port] = await once(child.stdout!, 'data');
+    const port = await new Promise((resolve, reject) => {
+      child.stdout?.once('data', resolve);
+      child.once('error', reject);
+      child.once('exit', (code) => reject(new Error(`${scriptName} exited with code ${code}`)));
+    });
     fake.url = `http://127.0.0.1:${String(port).trim()}`;
   });
 
