@@ -35,6 +35,7 @@ USER = {
 @dataclass
 class State:
     tokens: dict[str, str] = field(default_factory=dict)
+    used_refresh_token: str | None = None
     # Maps a path to {"delayMs": int}, {"drop": true} or {"status": int}.
     faults: dict[str, dict[str, Any]] = field(default_factory=dict)
     requests: list[str] = field(default_factory=list)
@@ -102,8 +103,14 @@ def log_in() -> ResponseReturnValue:
 
 @app.post("/auth/refresh")
 def refresh_tokens() -> ResponseReturnValue:
-    is_valid = request.get_json()["refresh"] == state.tokens.get("refresh")
-    return issue_tokens() if is_valid else create_error(401, "invalid_token")
+    refresh_token = request.get_json()["refresh"]
+    # The API accepts a repeated refresh, because its first response may have been lost.
+    if refresh_token == state.used_refresh_token:
+        return state.tokens
+    if refresh_token != state.tokens.get("refresh"):
+        return create_error(401, "invalid_token")
+    state.used_refresh_token = refresh_token
+    return issue_tokens()
 
 
 @app.post("/auth/logout")

@@ -1,7 +1,7 @@
 """A WebSocket server that echoes JSON frames. Prints its port on start.
 
-These frame types are commands: `ping` gets a pong, `close` closes with its `code`, `drop` aborts the
-TCP connection, `mute` stops all replies, `raw` sends its `text`, and `getPath` gets the request path.
+These frame types are commands: `ping` gets a pong, `close` closes with its `code`, `drop` aborts
+the TCP connection, `mute` stops all replies, `raw` sends its `text`, and `getPath` gets the path.
 """
 
 import asyncio

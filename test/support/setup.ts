@@ -6,7 +6,10 @@ import { useSessionStore } from '../../src/stores/session';
 import { resetUserStores } from '../../src/stores/userStore';
 
 // The preset reports version 1000.0.0, for which React Navigation loads a deprecated module.
-const [major, minor] = jest.requireActual('react-native/package.json').version.split('.').map(Number);
+const [major, minor] = jest
+  .requireActual('react-native/package.json')
+  .version.split('.')
+  .map(Number);
 Object.assign(Platform.constants.reactNativeVersion, { major, minor });
 
 beforeEach(async () => {

@@ -53,7 +53,10 @@ test('reconnects with a fresh token after a dropped connection', async () => {
   transport.send({ type: 'getPath' });
 
   await waitUntil(() =>
-    expect(handlers.onFrame).toHaveBeenCalledWith({ type: 'path', path: '/push?token=second-token' }),
+    expect(handlers.onFrame).toHaveBeenCalledWith({
+      type: 'path',
+      path: '/push?token=second-token',
+    }),
   );
 });
 
