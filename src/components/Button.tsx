@@ -46,7 +46,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[styles.button, styles[variant], (isDisabled || isDimmed) && styles.dimmed, style]}
     >
       <View style={[styles.content, isBusy && styles.hidden]}>
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: 2,
     borderRadius: radii.control,
   },
   primary: { backgroundColor: colors.accent },

@@ -35,7 +35,7 @@ export function Chip({
       role={ROLES[kind]}
       aria-label={accessibilityLabel}
       aria-checked={kind === 'menu' ? undefined : isSelected}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>

@@ -47,7 +47,7 @@ export function IconButton({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
     >
       <View style={[styles.button, styles[variant], (isDisabled || isDimmed) && styles.dimmed]}>
         {isBusy ? (

@@ -59,7 +59,7 @@ export function ListRow({
         <Touchable
           feedback="highlight"
           aria-label={accessibilityLabel}
-          onPress={() => onPress()}
+          onPress={() => void onPress()}
           style={styles.content}
         >
           {content}

@@ -24,7 +24,7 @@ export function OptionRow({
       role="radio"
       aria-checked={isSelected}
       feedback="highlight"
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={styles.row}
     >
       <View style={styles.texts}>

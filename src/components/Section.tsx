@@ -18,7 +18,7 @@ export function SectionLabel({ title, action }: SectionLabelProps): ReactElement
         {title}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable onPress={() => void action.onPress()} style={styles.action}>
           <Text variant="captionStrong" color="accent" align="right">
             {action.label}
           </Text>

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 're
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme';
+import { t } from '../i18n';
 import type { LabeledAction } from '../types/ui';
 import { Button } from './Button';
 import { DialogHost } from './DialogHost';
@@ -36,9 +37,10 @@ export function Sheet({
   title,
   onClose,
   onClosed,
-  action,
-  footer,
   layout = 'form',
+  // A full-height sheet leaves little scrim to tap.
+  action = layout === 'list' ? { label: t('common.actions.cancel'), onPress: onClose } : undefined,
+  footer,
   children,
 }: SheetProps): ReactElement {
   const header = (

@@ -58,7 +58,7 @@ export function SheetPanel({
         <Pressable
           role="button"
           aria-label={t('common.actions.close')}
-          onPress={() => onClose()}
+          onPress={() => void onClose()}
           style={[!isFullHeight && styles.fill, { minHeight: insets.top + spacing.xxl * 2 }]}
         />
         <Animated.View

@@ -32,7 +32,7 @@ export function StripedRow({
   onPress,
 }: StripedRowProps): ReactElement {
   return (
-    <Touchable feedback="highlight" onPress={() => onPress()} style={styles.row}>
+    <Touchable feedback="highlight" onPress={() => void onPress()} style={styles.row}>
       <View style={[styles.stripe, { backgroundColor: tones[stripeTone].foreground }]} />
       <View style={styles.content}>
         <View style={styles.line}>

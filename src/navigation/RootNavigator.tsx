@@ -1,8 +1,9 @@
 import { NavigationContainer, type InitialState } from '@react-navigation/native';
-import { Activity, useState, type ReactElement } from 'react';
+import { Activity, useEffect, useState, type ReactElement } from 'react';
 
 import { useSession } from '../hooks/session';
 import { AdministratorScreen } from '../screens/auth/AdministratorScreen';
+import { closeDialog } from '../utils/dialog';
 import { AuthNavigator } from './AuthNavigator';
 import { getLinkingOptions } from './linking';
 import { navigationTheme } from './navigationOptions';
@@ -15,6 +16,9 @@ export function RootNavigator(): ReactElement {
   const { status, user } = useSession();
   // The launch link applies to the first sign-in only; a later one starts on the first tab.
   const [isLaunchLinkHandled, setIsLaunchLinkHandled] = useState(false);
+
+  // A dialog belongs to the screen that opened it, which a change of session hides or removes.
+  useEffect(() => closeDialog(false), [status]);
 
   function handleReady(): void {
     setIsLaunchLinkHandled(true);

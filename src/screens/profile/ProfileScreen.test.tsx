@@ -41,7 +41,7 @@ test("opens the chat with one of a manager's companies", async () => {
 test('a toggle changes before the server responds', async () => {
   await renderProfile({ routes: { 'PATCH /me': () => NO_RESPONSE } });
 
-  await fireEventAsync(getOrdersSwitch(), 'valueChange', false);
+  await fireEventAsync.press(getOrdersSwitch());
 
   await waitFor(() => expect(getOrdersSwitch()).not.toBeChecked());
 });
@@ -49,7 +49,7 @@ test('a toggle changes before the server responds', async () => {
 test('a toggle returns to the stored value after a failed save', async () => {
   await renderProfile({ routes: { 'PATCH /me': createErrorResponse(500) } });
 
-  await fireEventAsync(getOrdersSwitch(), 'valueChange', false);
+  await fireEventAsync.press(getOrdersSwitch());
 
   await screen.findByRole('button', { name: 'Retry' });
   await waitFor(() => expect(getOrdersSwitch()).toBeChecked());
