@@ -13,8 +13,8 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ("accounts", "0001_initial"),
-        ("catalog", "0001_initial"),
+        ("accounts", "0002_row_security"),
+        ("catalog", "0002_row_security"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
 
@@ -58,6 +58,13 @@ class Migration(migrations.Migration):
                 ("requested_date", models.DateField(blank=True, null=True)),
                 ("client_id", models.CharField(blank=True, max_length=64)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "first_product_name",
+                    models.CharField(default="", editable=False, max_length=200),
+                ),
+                ("line_count", models.PositiveIntegerField(default=0, editable=False)),
+                ("next_shipment_eta", models.DateField(editable=False, null=True)),
+                ("search_text", models.TextField(default="", editable=False)),
                 (
                     "company",
                     models.ForeignKey(
@@ -171,6 +178,15 @@ class Migration(migrations.Migration):
                 ("lat", models.FloatField()),
                 ("lng", models.FloatField()),
                 ("at", models.DateTimeField()),
+                (
+                    "company",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="+",
+                        to="accounts.company",
+                    ),
+                ),
                 (
                     "shipment",
                     models.ForeignKey(
@@ -366,7 +382,19 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="order",
-            index=models.Index(fields=["company", "order_date", "id"], name="order_company_date"),
+            index=models.Index(
+                fields=["company", "order_date", "created_at", "id"], name="order_company_date"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="order",
+            index=models.Index(
+                fields=["company", "status", "order_date"], name="order_company_status"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="order",
+            index=models.Index(fields=["order_date", "created_at", "id"], name="order_date"),
         ),
         migrations.AddConstraint(
             model_name="order",
@@ -404,7 +432,9 @@ class Migration(migrations.Migration):
         ),
         migrations.AddConstraint(
             model_name="position",
-            constraint=models.UniqueConstraint(fields=("shipment", "at"), name="position_unique"),
+            constraint=models.UniqueConstraint(
+                fields=("shipment", "at"), include=("lat", "lng", "company"), name="position_unique"
+            ),
         ),
         migrations.AddConstraint(
             model_name="shipmentline",

@@ -38,11 +38,6 @@ class Migration(migrations.Migration):
                 table="orders_shipmentline", column="shipment_id", parent_table="orders_shipment"
             ),
         ),
-        restrict_rows(
-            "orders_position",
-            build_parent_condition(
-                table="orders_position", column="shipment_id", parent_table="orders_shipment"
-            ),
-        ),
+        restrict_rows("orders_position", IS_COMPANY_VISIBLE),
         create_sequence("orders_app_number", start=1001),
     ]

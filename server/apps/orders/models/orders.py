@@ -17,6 +17,10 @@ class OrderStatus(models.TextChoices):
     CANCELLED = "cancelled", "Cancelled"
 
 
+CLOSED_STATUSES = (OrderStatus.DELIVERED, OrderStatus.CANCELLED)
+OPEN_STATUSES = tuple(status for status in OrderStatus if status not in CLOSED_STATUSES)
+
+
 class Unit(models.TextChoices):
     KILOGRAM = "kg", "kg"
     TONNE = "t", "t"
@@ -44,6 +48,12 @@ class Order(UuidModel):
     client_id = models.CharField(max_length=64, blank=True)
     created_at = models.DateTimeField(default=timezone.now)
 
+    # Derived by `refresh_order_summaries`, so that lists and searches read only this table.
+    first_product_name = models.CharField(max_length=200, default="", editable=False)
+    line_count = models.PositiveIntegerField(default=0, editable=False)
+    next_shipment_eta = models.DateField(null=True, editable=False)
+    search_text = models.TextField(default="", editable=False)
+
     class Meta:
         constraints = [
             models.UniqueConstraint(
@@ -57,7 +67,14 @@ class Order(UuidModel):
                 condition=models.Q(placed_by__isnull=False),
             ),
         ]
-        indexes = [models.Index(name="order_company_date", fields=["company", "order_date", "id"])]
+        indexes = [
+            models.Index(
+                name="order_company_date", fields=["company", "order_date", "created_at", "id"]
+            ),
+            models.Index(name="order_company_status", fields=["company", "status", "order_date"]),
+            # Serves lists that span many companies.
+            models.Index(name="order_date", fields=["order_date", "created_at", "id"]),
+        ]
 
     def __str__(self) -> str:
         return self.number

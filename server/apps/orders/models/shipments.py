@@ -1,8 +1,9 @@
 from django.db import models
 from django.utils import timezone
 
+from apps.accounts.models import Company
 from apps.common.models import UuidModel
-from apps.orders.models.orders import Order, OrderLine
+from apps.orders.models.orders import Order, OrderLine, OrderStatus
 from apps.orders.quantities import QuantityField
 
 
@@ -36,6 +37,10 @@ class Shipment(UuidModel):
     def __str__(self) -> str:
         return self.number
 
+    @property
+    def is_trackable(self) -> bool:
+        return self.delivered_at is None and self.order.status == OrderStatus.IN_TRANSIT
+
 
 class ShipmentLine(UuidModel):
     shipment = models.ForeignKey(Shipment, models.CASCADE, related_name="lines")
@@ -54,9 +59,15 @@ class ShipmentLine(UuidModel):
 
 class Position(models.Model):
     shipment = models.ForeignKey(Shipment, models.CASCADE, related_name="positions", db_index=False)
+    # Repeats the order's company, so that the row policy needs no lookup per position.
+    company = models.ForeignKey(Company, models.PROTECT, related_name="+", db_index=False)
     lat = models.FloatField()
     lng = models.FloatField()
     at = models.DateTimeField()
 
     class Meta:
-        constraints = [models.UniqueConstraint(name="position_unique", fields=["shipment", "at"])]
+        constraints = [
+            models.UniqueConstraint(
+                name="position_unique", fields=["shipment", "at"], include=["lat", "lng", "company"]
+            )
+        ]
