@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Toast from 'react-native-toast-message';
 
 import type { Adapters } from '../../adapters';
 import { resetUserStores } from '../../stores/userStore';
@@ -9,6 +10,7 @@ export async function wipeUserData(
   { fileStore, localNotifications, crashReporter }: Adapters,
   queryPersistence: QueryPersistence,
 ): Promise<void> {
+  Toast.hide();
   resetUserStores();
   const results = await Promise.allSettled([
     queryPersistence.clear(),
