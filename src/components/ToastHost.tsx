@@ -29,7 +29,7 @@ function ToastView({ props: content, hide }: ToastConfigParams<ToastContent>): R
       <Touchable onPress={() => hideAndRun(onPress)} style={styles.content}>
         <Icon name={icon} color="onAccent" />
         <View style={styles.texts}>
-          <Text variant="bodyStrong" color="onAccent" numberOfLines={3}>
+          <Text variant="bodyStrong" color="onAccent">
             {message}
           </Text>
           {!!detail && (
