@@ -25,3 +25,7 @@ class Attachment(StoredFile):
                 condition=models.Q(attached_at__isnull=True),
             )
         ]
+
+    @property
+    def has_thumbnail(self) -> bool:
+        return bool(self.thumbnail)

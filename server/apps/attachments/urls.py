@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.attachments import views
+
+urlpatterns = [path("attachments", views.AttachmentListView.as_view())]
