@@ -1,6 +1,7 @@
 import uuid
 
 import django.contrib.postgres.fields
+import django.contrib.postgres.indexes
 import django.db.models.deletion
 import django.utils.timezone
 from django.conf import settings
@@ -13,10 +14,23 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
+        ("common", "0001_initial"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
 
     operations = [
+        migrations.CreateModel(
+            name="CatalogRevision",
+            fields=[
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("token", models.UUIDField()),
+            ],
+        ),
         migrations.CreateModel(
             name="Product",
             fields=[
@@ -50,9 +64,33 @@ class Migration(migrations.Migration):
                 ),
                 ("characteristics", models.JSONField(blank=True, default=dict)),
                 ("is_archived", models.BooleanField(default=False, verbose_name="archived")),
+                ("search_text", models.TextField(editable=False)),
+                ("sort_name", models.CharField(db_collation="C", editable=False, max_length=200)),
             ],
             options={
-                "abstract": False,
+                "indexes": [
+                    models.Index(
+                        condition=models.Q(("is_archived", False)),
+                        fields=["sort_name", "code"],
+                        name="product_name_order",
+                    ),
+                    django.contrib.postgres.indexes.GinIndex(
+                        fields=["search_text"],
+                        name="product_search_text",
+                        opclasses=["gin_trgm_ops"],
+                    ),
+                    django.contrib.postgres.indexes.GinIndex(
+                        fields=["industries"], name="product_industries"
+                    ),
+                    django.contrib.postgres.indexes.GinIndex(
+                        fields=["applications"], name="product_applications"
+                    ),
+                    django.contrib.postgres.indexes.GinIndex(
+                        fields=["characteristics"],
+                        name="product_characteristics",
+                        opclasses=["jsonb_path_ops"],
+                    ),
+                ],
             },
         ),
         migrations.CreateModel(
@@ -70,6 +108,7 @@ class Migration(migrations.Migration):
                 ("size_bytes", models.PositiveBigIntegerField()),
                 ("title", models.CharField(max_length=200)),
                 ("version", models.PositiveIntegerField(default=1)),
+                ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("updated_at", models.DateTimeField(default=django.utils.timezone.now)),
                 (
                     "product",
@@ -82,6 +121,7 @@ class Migration(migrations.Migration):
             ],
             options={
                 "verbose_name": "technical file",
+                "ordering": ["created_at"],
             },
         ),
         migrations.CreateModel(

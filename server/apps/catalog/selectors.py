@@ -1,0 +1,41 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Exists, OuterRef, QuerySet, Subquery
+
+from apps.accounts.models import User
+from apps.catalog.models import Bookmark, Product
+from apps.common.errors import get_or_not_found
+
+CARD_FIELDS = (
+    "id",
+    "code",
+    "name",
+    "form",
+    "is_archived",
+    "industries",
+    "applications",
+    "is_bookmarked",
+)
+
+
+def annotate_products(*, user: User) -> QuerySet[Product]:
+    is_bookmarked = Exists(Bookmark.objects.filter(user=user, product=OuterRef("id")))
+    return Product.objects.annotate(is_bookmarked=is_bookmarked)
+
+
+def get_product(*, user: User, product_id: UUID) -> Product:
+    """Every user sees every product, archived ones too, because orders and inquiries name them."""
+    return get_or_not_found(annotate_products(user=user), id=product_id)
+
+
+def list_bookmarked_products(*, user: User) -> QuerySet[Any, Any]:
+    bookmarks = Bookmark.objects.filter(user=user)
+    # A subquery, because the cursor's filter would add a second join to the bookmarks.
+    bookmarked_at = Subquery(bookmarks.filter(product=OuterRef("id")).values("created_at"))
+    return (
+        annotate_products(user=user)
+        .filter(id__in=bookmarks.values("product_id"))
+        .values(*CARD_FIELDS, bookmarked_at=bookmarked_at)
+        .order_by("-bookmarked_at", "-id")
+    )
