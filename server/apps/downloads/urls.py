@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.downloads import views
+
+urlpatterns = [
+    path("files/<str:kind>/<uuid:file_id>", views.FileView.as_view()),
+    path("downloads", views.DownloadListView.as_view()),
+    path("downloads/withdrawn", views.WithdrawnDownloadListView.as_view()),
+    path("downloads/<uuid:download_id>", views.DownloadView.as_view()),
+]
