@@ -1,6 +1,23 @@
 // Generated from server/openapi.yaml by `npm run generate:api`.
 
 export interface paths {
+    "/attachments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Store one file for a later message. An upload that stays unused for 7 days is deleted. */
+        post: operations["attachments_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/forgot": {
         parameters: {
             query?: never;
@@ -69,6 +86,41 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/bookmarks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description The user's bookmarked products, archived ones included, latest bookmark first. */
+        get: operations["bookmarks_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/bookmarks/{product_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        put: operations["bookmarks_update"];
+        post?: never;
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        delete: operations["bookmarks_destroy"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/devices/{push_token}": {
         parameters: {
             query?: never;
@@ -82,6 +134,75 @@ export interface paths {
         post?: never;
         /** @description Runs in a transaction whose row policies are those of the access token's user. */
         delete: operations["devices_destroy"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/downloads": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description The user's download history, latest first. */
+        get: operations["downloads_list"];
+        put?: never;
+        /** @description Record a completed download. A repeated `clientId` returns the stored row with 200. */
+        post: operations["downloads_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/downloads/{download_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** @description Record "Download again": the row takes the current time and the source's details. */
+        patch: operations["downloads_partial_update"];
+        trace?: never;
+    };
+    "/downloads/withdrawn": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Every history row whose local copy must be deleted, without pagination. */
+        get: operations["downloads_withdrawn_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/files/{kind}/{file_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        get: operations["files_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -173,12 +294,73 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/products": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Products that are not archived, in pages of 20: an exact code first, then by name. */
+        get: operations["products_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/products/{product_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        get: operations["products_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/products/facets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description The filter values of a search. A value without products appears only when selected. */
+        get: operations["products_facets_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
         AcknowledgementRequest: {
             ids: string[];
+        };
+        Attachment: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            mime: string;
+            sizeBytes: number;
+            width: number | null;
+            height: number | null;
+            hasThumbnail: boolean;
         };
         ChangeFrame: {
             /** @constant */
@@ -187,10 +369,53 @@ export interface components {
             /** Format: uuid */
             resourceId: string;
         };
+        CharacteristicFacet: {
+            name: string;
+            values: components["schemas"]["FacetValue"][];
+        };
         CompanySummary: {
             /** Format: uuid */
             id: string;
             name: string;
+        };
+        CurrentFile: {
+            /** Format: uuid */
+            id: string;
+            fileName: string;
+            mimeType: string;
+            sizeBytes: number;
+            readonly version: number;
+        };
+        Download: {
+            /** Format: uuid */
+            id: string;
+            sourceType: components["schemas"]["SourceType"];
+            /** Format: uuid */
+            sourceId: string;
+            localUri: string;
+            fileName: string;
+            mimeType: string;
+            sizeBytes: number;
+            title: string;
+            /** @description The product's name or the order's number. */
+            sourceLabel: string;
+            version: number;
+            /** Format: date-time */
+            downloadedAt: string;
+            isWithdrawn: boolean;
+            hasNewerVersion: boolean;
+            /** @description What a new download would fetch; null when withdrawn. */
+            currentFile: components["schemas"]["CurrentFile"] | null;
+        };
+        DownloadCreateRequest: {
+            /** @description The local copy's path, relative to the app's document directory. */
+            localUri?: string;
+            /** @description The downloaded version; by default the current one. */
+            version?: number;
+            clientId?: string;
+            sourceType: components["schemas"]["SourceType"];
+            /** Format: uuid */
+            sourceId: string;
         };
         Error: {
             code: string;
@@ -209,9 +434,22 @@ export interface components {
             readonly type: "error";
             clientId?: string;
         };
+        FacetValue: {
+            value: string;
+            /** @description Products with this value that match the query and every other facet's filter. */
+            count: number;
+        };
         ForgotPasswordRequest: {
             /** Format: email */
             email: string;
+        };
+        LocalCopy: {
+            /** Format: uuid */
+            id: string;
+            sourceType: components["schemas"]["SourceType"];
+            /** Format: uuid */
+            sourceId: string;
+            localUri: string;
         };
         LoginRequest: {
             email: string;
@@ -251,13 +489,66 @@ export interface components {
             readonly type: "notification";
             notification: components["schemas"]["Notification"];
         };
+        PaginatedDownloadList: {
+            results: components["schemas"]["Download"][];
+            nextCursor: string | null;
+        };
         PaginatedNotificationList: {
             results: components["schemas"]["Notification"][];
             nextCursor: string | null;
         };
+        PaginatedProductCardList: {
+            results: components["schemas"]["ProductCard"][];
+            nextCursor: string | null;
+        };
+        PatchedDownloadUpdateRequest: {
+            /** @description The local copy's path, relative to the app's document directory. */
+            localUri?: string;
+            /** @description The downloaded version; by default the current one. */
+            version?: number;
+        };
         PatchedNotificationSettingsRequest: {
             notifyOrders?: boolean;
             notifyInquiries?: boolean;
+        };
+        Product: {
+            /** Format: uuid */
+            id: string;
+            code: string;
+            name: string;
+            form: string;
+            isArchived: boolean;
+            industries: string[];
+            applications: string[];
+            isBookmarked: boolean;
+            description: string;
+            searchTerms: string[];
+            characteristics: {
+                [key: string]: string;
+            };
+            techFiles: components["schemas"]["TechFile"][];
+        };
+        ProductCard: {
+            /** Format: uuid */
+            id: string;
+            code: string;
+            name: string;
+            form: string;
+            isArchived: boolean;
+            industries: string[];
+            applications: string[];
+            isBookmarked: boolean;
+        };
+        ProductFacets: {
+            totalCount: number;
+            industries: components["schemas"]["FacetValue"][];
+            applications: components["schemas"]["FacetValue"][];
+            characteristics: components["schemas"]["CharacteristicFacet"][];
+        };
+        ProductPage: {
+            results: components["schemas"]["ProductCard"][];
+            totalCount: number;
+            page: number;
         };
         PushFrame: components["schemas"]["ChangeFrame"] | components["schemas"]["NotificationFrame"] | components["schemas"]["PushPongFrame"] | components["schemas"]["ErrorFrame"];
         PushPongFrame: {
@@ -273,9 +564,35 @@ export interface components {
         Resource: "order" | "inquiry" | "chat" | "meeting" | "account";
         /** @enum {string} */
         Role: "customer" | "manager" | "admin";
+        /** @enum {string} */
+        SourceType: "tech_file" | "shipping_doc";
+        TechFile: {
+            /** Format: uuid */
+            id: string;
+            fileName: string;
+            mimeType: string;
+            sizeBytes: number;
+            /** Format: uuid */
+            productId: string;
+            title: string;
+            /** @description The extension, such as `pdf`. */
+            fileType: string;
+            version: number;
+            /** Format: date-time */
+            updatedAt: string;
+        };
         TokenPair: {
             access: string;
             refresh: string;
+        };
+        UploadRequest: {
+            /** Format: binary */
+            file: Blob;
+            /** @description Replaces the part's file name, which phones send percent-encoded. */
+            name?: string;
+        };
+        WithdrawnDownloads: {
+            results: components["schemas"]["LocalCopy"][];
         };
     };
     responses: never;
@@ -286,6 +603,47 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    attachments_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["UploadRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Attachment"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
     auth_forgot_create: {
         parameters: {
             query?: never;
@@ -448,6 +806,121 @@ export interface operations {
             };
         };
     };
+    bookmarks_list: {
+        parameters: {
+            query?: {
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedProductCardList"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    bookmarks_update: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                product_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    bookmarks_destroy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                product_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
     devices_update: {
         parameters: {
             query?: never;
@@ -503,6 +976,217 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    downloads_list: {
+        parameters: {
+            query?: {
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedDownloadList"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    downloads_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DownloadCreateRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Download"];
+                };
+            };
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Download"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    downloads_partial_update: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                download_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PatchedDownloadUpdateRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Download"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    downloads_withdrawn_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WithdrawnDownloads"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    files_retrieve: {
+        parameters: {
+            query?: {
+                /** @description Serve the JPEG thumbnail of an attachment that has one. */
+                thumbnail?: boolean;
+            };
+            header?: never;
+            path: {
+                file_id: string;
+                kind: "attachment" | "shipping_doc" | "tech_file";
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "*/*": Blob;
+                };
             };
             /** @description The request failed. `message` is fit to show to a user. */
             503: {
@@ -732,6 +1416,130 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    products_list: {
+        parameters: {
+            query?: {
+                application?: string[];
+                char?: (string)[];
+                industry?: string[];
+                page?: number;
+                q?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProductPage"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    products_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                product_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Product"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    products_facets_retrieve: {
+        parameters: {
+            query?: {
+                application?: string[];
+                char?: (string)[];
+                industry?: string[];
+                q?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProductFacets"];
+                };
             };
             /** @description The request failed. `message` is fit to show to a user. */
             503: {
