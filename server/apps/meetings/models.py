@@ -12,7 +12,7 @@ class Meeting(UuidModel):
     location = models.CharField(max_length=300, blank=True)
     cancelled_at = models.DateTimeField(null=True)
     created_by = models.ForeignKey(User, models.PROTECT, related_name="+")
-    client_id = models.CharField(max_length=64, blank=True)
+    client_id = models.CharField(max_length=64)
 
     class Meta:
         constraints = [
@@ -22,7 +22,6 @@ class Meeting(UuidModel):
             models.UniqueConstraint(
                 name="meeting_client_id_unique",
                 fields=["created_by", "client_id"],
-                condition=~models.Q(client_id=""),
             ),
         ]
         indexes = [models.Index(name="meeting_company_end", fields=["company", "end_at"])]

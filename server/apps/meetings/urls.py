@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.meetings import views
+
+urlpatterns = [
+    path("meetings", views.MeetingListView.as_view()),
+    path("meetings/<uuid:meeting_id>", views.MeetingView.as_view()),
+]

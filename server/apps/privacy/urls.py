@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.privacy import views
+
+urlpatterns = [path("deletion-requests", views.DeletionRequestListView.as_view())]
