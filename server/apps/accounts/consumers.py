@@ -95,7 +95,9 @@ class UserConsumer(AsyncWebsocketConsumer):
 
     async def deliver_frame(self, event: dict[str, Frame]) -> None:
         frame = event["frame"]
-        if self.sign_in_id and await self.run_as_user(lambda user: self.can_receive(user, frame)):
+        if self.sign_in_id is None:
+            return
+        if await self.run_as_user(lambda user: self.can_receive(user, frame)):
             await self.send_frame(frame)
 
     async def send_frame(self, frame: Frame) -> None:

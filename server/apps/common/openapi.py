@@ -4,7 +4,7 @@ from django.utils.module_loading import autodiscover_modules
 from drf_spectacular.generators import SchemaGenerator
 from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.utils import Direction
-from rest_framework.serializers import BaseSerializer
+from rest_framework.serializers import Serializer
 from rest_framework.views import APIView
 
 from apps.common.serializers import ErrorSerializer
@@ -14,10 +14,10 @@ ERROR_RESPONSE = {
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/Error"}}},
 }
 
-shared_schemas: list[tuple[BaseSerializer[Any], Direction]] = [(ErrorSerializer(), "response")]
+shared_schemas: list[tuple[Serializer[Any], Direction]] = [(ErrorSerializer(), "response")]
 
 
-def register_frame_schema(serializer: BaseSerializer[Any], direction: Direction) -> None:
+def register_frame_schema(serializer: Serializer[Any], direction: Direction) -> None:
     """Add a socket frame to the document's schemas. Call it from an app's `frames` module."""
     shared_schemas.append((serializer, direction))
 

@@ -21,7 +21,7 @@ class ConstantField(serializers.Field[Any, str, Any, Any]):
     def __init__(self, value: str) -> None:
         super().__init__(source="*", read_only=True)
         self.constant = value
-        extend_schema_field({"type": "string", "const": value})(self)
+        extend_schema_field({"type": "string", "const": value})(self)  # type: ignore[type-var]
 
     def to_representation(self, value: Any) -> str:
         return self.constant

@@ -54,5 +54,7 @@ class MeetingView(UserApiView):
     @extend_schema(responses={204: None})
     def delete(self, request: Request, meeting_id: UUID) -> Response:
         """Cancel the meeting."""
-        services.cancel_meeting(meeting=selectors.get_meeting(user=self.user, meeting_id=meeting_id))
+        services.cancel_meeting(
+            meeting=selectors.get_meeting(user=self.user, meeting_id=meeting_id)
+        )
         return Response(status=204)

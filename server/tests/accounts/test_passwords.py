@@ -97,7 +97,9 @@ def test_invitation_is_mailed(company, mailoutbox):
 
     send_password_mails()
 
-    assert [(mail.to, mail.subject) for mail in mailoutbox] == [(["new@example.com"], "Your invitation to Millrace")]
+    assert [(mail.to, mail.subject) for mail in mailoutbox] == [
+        (["new@example.com"], "Your invitation to Millrace")
+    ]
 
 
 def test_invitation_requires_company_with_manager():

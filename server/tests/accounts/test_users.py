@@ -50,7 +50,9 @@ def test_assign_manager_refuses_deactivated_manager(company):
 
 
 def test_company_change_revokes_sign_ins(customer_api, customer):
-    update_user(user=customer, email=customer.email, name="Ana", role="customer", company=CompanyFactory())
+    update_user(
+        user=customer, email=customer.email, name="Ana", role="customer", company=CompanyFactory()
+    )
 
     assert customer_api.get("/me").status_code == 401
 

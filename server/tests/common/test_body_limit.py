@@ -19,7 +19,9 @@ def send_headers_only(address, path, headers):
         ("/admin/login/", "multipart/form-data; boundary=x", 200_000_000),
     ],
 )
-def test_oversized_body_is_refused_before_it_is_sent(running_server, path, content_type, size_bytes):
+def test_oversized_body_is_refused_before_it_is_sent(
+    running_server, path, content_type, size_bytes
+):
     headers = {"Content-Type": content_type, "Content-Length": size_bytes}
 
     assert send_headers_only(running_server, path, headers)["code"] == "request_too_large"

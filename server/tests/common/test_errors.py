@@ -10,8 +10,15 @@ from tests.support.pages import PageClient
 
 @pytest.mark.parametrize(
     "body",
-    [b"{", b"[]", b"null", b'{"email": "a\\u0000", "password": "b"}', b'"\\ud800"', b"\xff"]
-    + [pytest.param(b"[" * 100_000, id="deep nesting")],
+    [
+        b"{",
+        b"[]",
+        b"null",
+        b'{"email": "a\\u0000", "password": "b"}',
+        b'"\\ud800"',
+        b"\xff",
+        pytest.param(b"[" * 100_000, id="deep nesting"),
+    ],
 )
 def test_malformed_body_returns_400(anonymous_api, body):
     response = anonymous_api.generic("POST", "/auth/login", body, "application/json")

@@ -56,7 +56,11 @@ def test_other_companys_users_are_hidden(sign_in_id):
 def test_insert_for_another_company_is_refused(sign_in_id):
     other_company = CompanyFactory()
 
-    with pytest.raises(ProgrammingError, match="row-level security"), restricted_connection(), user_scope(sign_in_id):
+    with (
+        pytest.raises(ProgrammingError, match="row-level security"),
+        restricted_connection(),
+        user_scope(sign_in_id),
+    ):
         OrderFactory(company=other_company)
 
 

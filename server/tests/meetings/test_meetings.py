@@ -40,7 +40,9 @@ def test_create_with_repeated_client_id_stores_one_meeting(manager_api, company)
     assert Meeting.objects.count() == 1
 
 
-@pytest.mark.parametrize("end_at", ["2027-01-11T09:00:00Z", "2027-01-11T10:00:00Z", "2028-01-11T10:00:00Z"])
+@pytest.mark.parametrize(
+    "end_at", ["2027-01-11T09:00:00Z", "2027-01-11T10:00:00Z", "2028-01-11T10:00:00Z"]
+)
 def test_create_refuses_invalid_end(manager_api, company, end_at):
     response = manager_api.post("/meetings", build_meeting_body(company, endAt=end_at))
 
@@ -58,7 +60,9 @@ def test_update_refuses_start_after_stored_end(manager_api, meeting):
     ("changes", "expected_titles"),
     [({"location": "Busan plant"}, ["Meeting moved"]), ({"title": "Audit"}, [])],
 )
-def test_update_notifies_only_when_meeting_moves(manager_api, customer, meeting, changes, expected_titles):
+def test_update_notifies_only_when_meeting_moves(
+    manager_api, customer, meeting, changes, expected_titles
+):
     manager_api.patch(f"/meetings/{meeting.id}", changes)
 
     assert get_notification_titles() == expected_titles
