@@ -25,6 +25,8 @@ def restricted_connection():
     try:
         with TestCase.captureOnCommitCallbacks(execute=True):
             yield
+            # A failing non-atomic view marks the test's transaction, which the server lacks.
+            connection.needs_rollback = False
             leave_user_scope()
     finally:
         execute_sql("SET ROLE NONE")
