@@ -11,12 +11,9 @@ import {
   readServerEnvironment,
 } from './server';
 
-const DEFAULT_API_PORT = '8000';
-const API_PORT = process.env.API_PORT ?? DEFAULT_API_PORT;
+const API_PORT = process.env.API_PORT ?? '8000';
 const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
 const apiUrl = `http://localhost:${API_PORT}`;
-// Without an override, the dev entry calls the default port on the host that serves its bundle.
-const apiUrlOverride = API_PORT === DEFAULT_API_PORT ? undefined : apiUrl;
 const serverEnvironment = { PUBLIC_URL: apiUrl, ...readServerEnvironment() };
 
 assertServerInstalled();
@@ -38,6 +35,6 @@ runServices([
   ...createCeleryCommands(serverEnvironment, path.join(SERVER_DIRECTORY, 'var')),
   {
     command: `expo start dev --go --port ${EXPO_PORT}`,
-    env: { ...EXPO_DEFAULTS, EXPO_PUBLIC_API_URL: apiUrlOverride, ...process.env },
+    env: { ...EXPO_DEFAULTS, EXPO_PUBLIC_API_PORT: API_PORT, ...process.env },
   },
 ]);
