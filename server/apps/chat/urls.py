@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.chat import views
+
+urlpatterns = [
+    path("chat", views.ChatView.as_view()),
+    path("conversations", views.ConversationListView.as_view()),
+]

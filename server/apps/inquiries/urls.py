@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.inquiries import views
+
+urlpatterns = [
+    path("inquiries", views.InquiryListView.as_view()),
+    path("inquiries/counts", views.InquiryCountsView.as_view()),
+    path("inquiries/<uuid:inquiry_id>", views.InquiryDetailView.as_view()),
+    path("inquiries/<uuid:inquiry_id>/messages", views.InquiryMessageListView.as_view()),
+    path("inquiries/<uuid:inquiry_id>/status", views.InquiryStatusView.as_view()),
+]

@@ -1,5 +1,6 @@
 import uuid
 
+import django.contrib.postgres.fields
 import django.db.models.deletion
 import django.utils.timezone
 from django.conf import settings
@@ -10,10 +11,9 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ("accounts", "0001_initial"),
-        ("attachments", "0001_initial"),
-        ("catalog", "0001_initial"),
-        ("orders", "0001_initial"),
+        ("accounts", "0002_row_security"),
+        ("catalog", "0003_revision_trigger"),
+        ("orders", "0002_row_security"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
 
@@ -70,6 +70,8 @@ class Migration(migrations.Migration):
                 ),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("last_reply_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("last_message_preview", models.CharField(blank=True, max_length=160)),
+                ("opened_at", models.DateTimeField(default=django.utils.timezone.now)),
                 (
                     "author",
                     models.ForeignKey(
@@ -82,6 +84,7 @@ class Migration(migrations.Migration):
                 (
                     "company",
                     models.ForeignKey(
+                        db_index=False,
                         on_delete=django.db.models.deletion.PROTECT,
                         related_name="inquiries",
                         to="accounts.company",
@@ -130,11 +133,13 @@ class Migration(migrations.Migration):
                 ),
                 ("client_id", models.CharField(max_length=64)),
                 ("body", models.TextField()),
-                ("at", models.DateTimeField(default=django.utils.timezone.now)),
                 (
-                    "attachments",
-                    models.ManyToManyField(related_name="+", to="attachments.attachment"),
+                    "attachment_ids",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.UUIDField(), default=list, size=None
+                    ),
                 ),
+                ("at", models.DateTimeField(default=django.utils.timezone.now)),
                 (
                     "author",
                     models.ForeignKey(
@@ -153,6 +158,20 @@ class Migration(migrations.Migration):
                     ),
                 ),
             ],
+        ),
+        migrations.AddIndex(
+            model_name="inquiry",
+            index=models.Index(
+                fields=["company", "last_reply_at", "id"], name="inquiry_company_reply"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="inquiry",
+            index=models.Index(
+                fields=["company", "status", "opened_at", "id"],
+                include=("type",),
+                name="inquiry_company_status",
+            ),
         ),
         migrations.AddConstraint(
             model_name="inquiry",

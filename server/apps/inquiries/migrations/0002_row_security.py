@@ -21,13 +21,5 @@ class Migration(migrations.Migration):
                 parent_table="inquiries_inquiry",
             ),
         ),
-        restrict_rows(
-            "inquiries_inquirymessage_attachments",
-            build_parent_condition(
-                table="inquiries_inquirymessage_attachments",
-                column="inquirymessage_id",
-                parent_table="inquiries_inquirymessage",
-            ),
-        ),
         create_sequence("inquiries_reference", start=1001),
     ]

@@ -1,0 +1,78 @@
+from collections.abc import Collection
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Case, Count, F, QuerySet, When
+
+from apps.accounts.models import Role, User
+from apps.accounts.selectors import get_company_ids
+from apps.attachments.messages import MessageRow, load_messages
+from apps.common.errors import get_or_not_found
+from apps.inquiries.models import Inquiry, InquiryMessage, InquiryStatus, InquiryType
+from apps.inquiries.statuses import UNCLOSED_STATUSES, can_close
+
+InquiryRow = dict[str, Any]
+
+
+def filter_inquiries(*, user: User, company_id: UUID | None = None) -> QuerySet[Inquiry]:
+    return Inquiry.objects.filter(company_id__in=get_company_ids(user=user, company_id=company_id))
+
+
+def select_inquiry_rows(inquiries: QuerySet[Inquiry]) -> QuerySet[Any, Any]:
+    return inquiries.annotate(
+        company_name=F("company__name"),
+        product_code=F("product__code"),
+        product_name=F("product__name"),
+        order_number=F("order__number"),
+        waiting_since=Case(When(status=InquiryStatus.OPEN, then="opened_at")),
+    ).values()
+
+
+def list_inquiries(
+    *,
+    user: User,
+    inquiry_type: str | None = None,
+    statuses: Collection[str] = (),
+    company_id: UUID | None = None,
+) -> QuerySet[Any, InquiryRow]:
+    inquiries = filter_inquiries(user=user, company_id=company_id)
+    if inquiry_type:
+        inquiries = inquiries.filter(type=inquiry_type)
+    if statuses:
+        inquiries = inquiries.filter(status__in=statuses)
+    is_inbox = user.role == Role.MANAGER and (not statuses or InquiryStatus.OPEN in statuses)
+    ordering = ("opened_at", "id") if is_inbox else ("-last_reply_at", "-id")
+    return select_inquiry_rows(inquiries).order_by(*ordering)
+
+
+def get_inquiry_detail(*, user: User, inquiry_id: UUID) -> InquiryRow:
+    rows = select_inquiry_rows(filter_inquiries(user=user)).annotate(
+        order_line_product_name=F("order_line__product_name")
+    )
+    inquiry = get_or_not_found(rows, id=inquiry_id)
+    return {
+        **inquiry,
+        "can_close": can_close(status=inquiry["status"], role=user.role),
+        "messages": load_messages(
+            InquiryMessage.objects.filter(inquiry_id=inquiry_id).order_by("at", "id")
+        ),
+    }
+
+
+def get_message_row(*, user: User, message_id: UUID) -> MessageRow:
+    messages = InquiryMessage.objects.filter(inquiry__company_id__in=user.visible_company_ids)
+    return load_messages(messages.filter(id=message_id))[0]
+
+
+def count_open_inquiries(*, user: User) -> int:
+    """Count the inquiries that are open or answered."""
+    return filter_inquiries(user=user).filter(status__in=UNCLOSED_STATUSES).count()
+
+
+def count_inquiries(*, user: User, company_id: UUID | None = None) -> dict[str, dict[str, int]]:
+    """Return the number of inquiries by type, then by status."""
+    counts = {key: dict.fromkeys(InquiryStatus.values, 0) for key in InquiryType.values}
+    inquiries = filter_inquiries(user=user, company_id=company_id)
+    for row in inquiries.values("type", "status").annotate(row_count=Count("*")):
+        counts[row["type"]][row["status"]] = row["row_count"]
+    return counts
