@@ -252,6 +252,146 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /chat:
+    get:
+      operationId: chat_retrieve
+      description: With `since`, the later messages, oldest first. Without it, newest
+        first.
+      parameters:
+      - in: query
+        name: companyId
+        schema:
+          type: string
+          format: uuid
+        description: Required for a manager.
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: since
+        schema:
+          type: integer
+          minimum: 0
+        description: A sequence number.
+      tags:
+      - chat
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatPage'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conversations:
+    get:
+      operationId: conversations_retrieve
+      description: One per visible company, newest message first, all on one page.
+      tags:
+      - conversations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationList'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deletion-requests:
+    get:
+      operationId: deletion_requests_list
+      description: Runs in a transaction whose row policies are those of the access
+        token's user.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - deletion-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeletionRequestList'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: deletion_requests_create
+      description: Runs in a transaction whose row policies are those of the access
+        token's user.
+      tags:
+      - deletion-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequest'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequest'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /devices/{push_token}:
     put:
       operationId: devices_update
@@ -547,6 +687,246 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /inquiries:
+    get:
+      operationId: inquiries_list
+      description: Newest reply first. A manager's list that includes `open` is longest
+        waiting first.
+      parameters:
+      - in: query
+        name: companyId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - open
+            - answered
+            - closed
+            type: string
+      - in: query
+        name: type
+        schema:
+          enum:
+          - qa
+          - cc
+          type: string
+          minLength: 1
+      tags:
+      - inquiries
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInquirySummaryList'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: inquiries_create
+      description: Runs in a transaction whose row policies are those of the access
+        token's user.
+      tags:
+      - inquiries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewInquiryRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InquiryDetail'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /inquiries/{inquiry_id}:
+    get:
+      operationId: inquiries_retrieve
+      description: Runs in a transaction whose row policies are those of the access
+        token's user.
+      parameters:
+      - in: path
+        name: inquiry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inquiries
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InquiryDetail'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /inquiries/{inquiry_id}/messages:
+    post:
+      operationId: inquiries_messages_create
+      description: Runs in a transaction whose row policies are those of the access
+        token's user.
+      parameters:
+      - in: path
+        name: inquiry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inquiries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InquiryReplyRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /inquiries/{inquiry_id}/status:
+    post:
+      operationId: inquiries_status_create
+      description: Closes the inquiry. Any other change is 409 `invalid_status_transition`.
+      parameters:
+      - in: path
+        name: inquiry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inquiries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InquiryStatusChangeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InquiryDetail'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /inquiries/counts:
+    get:
+      operationId: inquiries_counts_retrieve
+      description: Runs in a transaction whose row policies are those of the access
+        token's user.
+      parameters:
+      - in: query
+        name: companyId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - inquiries
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InquiryCounts'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -595,6 +975,181 @@ paths:
               schema:
                 $ref: '#/components/schemas/Me'
           description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meetings:
+    get:
+      operationId: meetings_list
+      description: Runs in a transaction whose row policies are those of the access
+        token's user.
+      parameters:
+      - in: query
+        name: companyId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - meetings
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMeetingList'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: meetings_create
+      description: Runs in a transaction whose row policies are those of the access
+        token's user.
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeetingCreateRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeetingDetail'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meetings/{meeting_id}:
+    get:
+      operationId: meetings_retrieve
+      description: Runs in a transaction whose row policies are those of the access
+        token's user.
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeetingDetail'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: meetings_partial_update
+      description: Runs in a transaction whose row policies are those of the access
+        token's user.
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeetingUpdateRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeetingDetail'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: meetings_destroy
+      description: Cancel the meeting.
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request failed. `message` is fit to show to a user.
           content:
@@ -873,6 +1428,20 @@ components:
       - name
       - sizeBytes
       - width
+    Author:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+      required:
+      - id
+      - name
+      - role
     ChangeFrame:
       type: object
       properties:
@@ -901,6 +1470,220 @@ components:
       required:
       - name
       - values
+    ChatAckFrame:
+      type: object
+      properties:
+        type:
+          type: string
+          const: ack
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+        companyId:
+          type: string
+          format: uuid
+        sequenceNumber:
+          type: integer
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - clientId
+      - companyId
+      - id
+      - sequenceNumber
+      - type
+    ChatClientFrameRequest:
+      oneOf:
+      - $ref: '#/components/schemas/MessageClientFrameRequest'
+      - $ref: '#/components/schemas/TypingClientFrameRequest'
+      - $ref: '#/components/schemas/ReadClientFrameRequest'
+      - $ref: '#/components/schemas/PingClientFrameRequest'
+    ChatFrame:
+      oneOf:
+      - $ref: '#/components/schemas/ChatMessageFrame'
+      - $ref: '#/components/schemas/ChatAckFrame'
+      - $ref: '#/components/schemas/ChatTypingFrame'
+      - $ref: '#/components/schemas/ChatReadFrame'
+      - $ref: '#/components/schemas/ChatPongFrame'
+      - $ref: '#/components/schemas/ErrorFrame'
+    ChatMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+        authorId:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/Author'
+        body:
+          type: string
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        at:
+          type: string
+          format: date-time
+        companyId:
+          type: string
+          format: uuid
+        sequenceNumber:
+          type: integer
+      required:
+      - at
+      - attachments
+      - author
+      - authorId
+      - body
+      - clientId
+      - companyId
+      - id
+      - sequenceNumber
+    ChatMessageFrame:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+        authorId:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/Author'
+        body:
+          type: string
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        at:
+          type: string
+          format: date-time
+        companyId:
+          type: string
+          format: uuid
+        sequenceNumber:
+          type: integer
+        type:
+          type: string
+          const: message
+          readOnly: true
+      required:
+      - at
+      - attachments
+      - author
+      - authorId
+      - body
+      - clientId
+      - companyId
+      - id
+      - sequenceNumber
+      - type
+    ChatPage:
+      type: object
+      properties:
+        companyId:
+          type: string
+          format: uuid
+        lastSequenceNumber:
+          type: integer
+        readSequenceNumber:
+          type: integer
+          description: How far this user has read.
+        counterpartReadSequenceNumber:
+          type: integer
+          description: How far anyone of the other role has read.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatMessage'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - companyId
+      - counterpartReadSequenceNumber
+      - lastSequenceNumber
+      - nextCursor
+      - readSequenceNumber
+      - results
+    ChatPongFrame:
+      type: object
+      properties:
+        type:
+          type: string
+          const: pong
+          readOnly: true
+        conversations:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConversationState'
+      required:
+      - conversations
+      - type
+    ChatReadFrame:
+      type: object
+      properties:
+        type:
+          type: string
+          const: read
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+        user:
+          $ref: '#/components/schemas/Author'
+        sequenceNumber:
+          type: integer
+      required:
+      - companyId
+      - sequenceNumber
+      - type
+      - user
+    ChatTypingFrame:
+      type: object
+      properties:
+        type:
+          type: string
+          const: typing
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+        user:
+          $ref: '#/components/schemas/Author'
+      required:
+      - companyId
+      - type
+      - user
+    ClaimCategory:
+      enum:
+      - quality
+      - damage
+      - quantity
+      - delay
+      - documents
+      - other
+      type: string
+    ClaimOutcome:
+      enum:
+      - credit
+      - replacement
+      - rejected
+      - no_action
+      type: string
     CompanySummary:
       type: object
       properties:
@@ -912,6 +1695,73 @@ components:
       required:
       - id
       - name
+    Conversation:
+      type: object
+      properties:
+        companyId:
+          type: string
+          format: uuid
+        lastSequenceNumber:
+          type: integer
+        readSequenceNumber:
+          type: integer
+          description: How far this user has read.
+        counterpartReadSequenceNumber:
+          type: integer
+          description: How far anyone of the other role has read.
+        companyName:
+          type: string
+        counterpartName:
+          type: string
+          description: The manager for a customer, else the company.
+        lastMessage:
+          oneOf:
+          - $ref: '#/components/schemas/ChatMessage'
+          - type: 'null'
+        unreadCount:
+          type: integer
+      required:
+      - companyId
+      - companyName
+      - counterpartName
+      - counterpartReadSequenceNumber
+      - lastMessage
+      - lastSequenceNumber
+      - readSequenceNumber
+      - unreadCount
+    ConversationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Conversation'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    ConversationState:
+      type: object
+      properties:
+        companyId:
+          type: string
+          format: uuid
+        lastSequenceNumber:
+          type: integer
+        readSequenceNumber:
+          type: integer
+          description: How far this user has read.
+        counterpartReadSequenceNumber:
+          type: integer
+          description: How far anyone of the other role has read.
+      required:
+      - companyId
+      - counterpartReadSequenceNumber
+      - lastSequenceNumber
+      - readSequenceNumber
     CurrentFile:
       type: object
       properties:
@@ -933,6 +1783,18 @@ components:
       - mimeType
       - sizeBytes
       - version
+    DeletionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
     Download:
       type: object
       properties:
@@ -1070,6 +1932,261 @@ components:
           maxLength: 254
       required:
       - email
+    InquiryCounts:
+      type: object
+      properties:
+        qa:
+          $ref: '#/components/schemas/InquiryStatusCounts'
+        cc:
+          $ref: '#/components/schemas/InquiryStatusCounts'
+      required:
+      - cc
+      - qa
+    InquiryDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        reference:
+          type: string
+        type:
+          $ref: '#/components/schemas/InquiryType'
+        status:
+          $ref: '#/components/schemas/InquiryStatus'
+        subject:
+          type: string
+        authorId:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+        companyName:
+          type: string
+        productId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        productCode:
+          type:
+          - string
+          - 'null'
+        productName:
+          type:
+          - string
+          - 'null'
+        orderId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        orderNumber:
+          type:
+          - string
+          - 'null'
+        outcome:
+          oneOf:
+          - $ref: '#/components/schemas/ClaimOutcome'
+          - $ref: '#/components/schemas/Null'
+        lastMessagePreview:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastReplyAt:
+          type: string
+          format: date-time
+        waitingSince:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Null unless the status is `open`.
+        category:
+          oneOf:
+          - $ref: '#/components/schemas/ClaimCategory'
+          - $ref: '#/components/schemas/Null'
+        orderLineId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        orderLineProductName:
+          type:
+          - string
+          - 'null'
+        lotNumber:
+          type: string
+        canClose:
+          type: boolean
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+          description: Oldest first.
+      required:
+      - authorId
+      - canClose
+      - category
+      - companyId
+      - companyName
+      - createdAt
+      - id
+      - lastMessagePreview
+      - lastReplyAt
+      - lotNumber
+      - messages
+      - orderId
+      - orderLineId
+      - orderLineProductName
+      - orderNumber
+      - outcome
+      - productCode
+      - productId
+      - productName
+      - reference
+      - status
+      - subject
+      - type
+      - waitingSince
+    InquiryReplyRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        attachmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+      required:
+      - body
+      - clientId
+    InquiryStatus:
+      enum:
+      - open
+      - answered
+      - closed
+      type: string
+    InquiryStatusChangeRequest:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/InquiryStatus'
+        outcome:
+          oneOf:
+          - $ref: '#/components/schemas/ClaimOutcome'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - status
+    InquiryStatusCounts:
+      type: object
+      properties:
+        open:
+          type: integer
+        answered:
+          type: integer
+        closed:
+          type: integer
+      required:
+      - answered
+      - closed
+      - open
+    InquirySummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        reference:
+          type: string
+        type:
+          $ref: '#/components/schemas/InquiryType'
+        status:
+          $ref: '#/components/schemas/InquiryStatus'
+        subject:
+          type: string
+        authorId:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+        companyName:
+          type: string
+        productId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        productCode:
+          type:
+          - string
+          - 'null'
+        productName:
+          type:
+          - string
+          - 'null'
+        orderId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        orderNumber:
+          type:
+          - string
+          - 'null'
+        outcome:
+          oneOf:
+          - $ref: '#/components/schemas/ClaimOutcome'
+          - $ref: '#/components/schemas/Null'
+        lastMessagePreview:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastReplyAt:
+          type: string
+          format: date-time
+        waitingSince:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Null unless the status is `open`.
+      required:
+      - authorId
+      - companyId
+      - companyName
+      - createdAt
+      - id
+      - lastMessagePreview
+      - lastReplyAt
+      - orderId
+      - orderNumber
+      - outcome
+      - productCode
+      - productId
+      - productName
+      - reference
+      - status
+      - subject
+      - type
+      - waitingSince
+    InquiryType:
+      enum:
+      - qa
+      - cc
+      type: string
     LocalCopy:
       type: object
       properties:
@@ -1154,6 +2271,215 @@ components:
       - notifyInquiries
       - notifyOrders
       - role
+    Meeting:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        company:
+          $ref: '#/components/schemas/CompanySummary'
+        title:
+          type: string
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        location:
+          type: string
+        cancelledAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        createdBy:
+          $ref: '#/components/schemas/Author'
+      required:
+      - cancelledAt
+      - company
+      - createdBy
+      - endAt
+      - id
+      - location
+      - startAt
+      - title
+    MeetingCreateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        location:
+          type: string
+          maxLength: 300
+        companyId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - companyId
+      - endAt
+      - startAt
+      - title
+    MeetingDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        company:
+          $ref: '#/components/schemas/CompanySummary'
+        title:
+          type: string
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        location:
+          type: string
+        cancelledAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        createdBy:
+          $ref: '#/components/schemas/Author'
+        ics:
+          type: string
+          readOnly: true
+          description: The meeting as an iCalendar file.
+      required:
+      - cancelledAt
+      - company
+      - createdBy
+      - endAt
+      - ics
+      - id
+      - location
+      - startAt
+      - title
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+        authorId:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/Author'
+        body:
+          type: string
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - attachments
+      - author
+      - authorId
+      - body
+      - clientId
+      - id
+    MessageClientFrameRequest:
+      type: object
+      properties:
+        companyId:
+          type: string
+          format: uuid
+          description: Required for a manager.
+        type:
+          type: string
+          const: message
+        clientId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        body:
+          type: string
+          maxLength: 4000
+        attachments:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+      required:
+      - clientId
+      - type
+    NewInquiryRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        attachmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        type:
+          $ref: '#/components/schemas/InquiryType'
+        subject:
+          oneOf:
+          - type: string
+            maxLength: 120
+            minLength: 3
+          - type: string
+            maxLength: 0
+        productId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        orderId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        orderLineId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        lotNumber:
+          type: string
+          maxLength: 60
+        category:
+          oneOf:
+          - $ref: '#/components/schemas/ClaimCategory'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - body
+      - clientId
+      - type
     Notification:
       type: object
       properties:
@@ -1191,6 +2517,22 @@ components:
       required:
       - notification
       - type
+    'Null':
+      type: 'null'
+    PaginatedDeletionRequestList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionRequest'
+        nextCursor:
+          type:
+          - string
+          - 'null'
     PaginatedDownloadList:
       type: object
       required:
@@ -1201,6 +2543,34 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Download'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+    PaginatedInquirySummaryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InquirySummary'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+    PaginatedMeetingList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meeting'
         nextCursor:
           type:
           - string
@@ -1244,6 +2614,22 @@ components:
           type: integer
           minimum: 1
           description: The downloaded version; by default the current one.
+    PatchedMeetingUpdateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        location:
+          type: string
+          maxLength: 300
     PatchedNotificationSettingsRequest:
       type: object
       properties:
@@ -1251,6 +2637,14 @@ components:
           type: boolean
         notifyInquiries:
           type: boolean
+    PingClientFrameRequest:
+      type: object
+      properties:
+        type:
+          type: string
+          const: ping
+      required:
+      - type
     Product:
       type: object
       properties:
@@ -1393,6 +2787,22 @@ components:
       required:
       - pendingNotificationId
       - type
+    ReadClientFrameRequest:
+      type: object
+      properties:
+        companyId:
+          type: string
+          format: uuid
+          description: Required for a manager.
+        type:
+          type: string
+          const: read
+        sequenceNumber:
+          type: integer
+          minimum: 0
+          description: The last message on screen. Defaults to the newest one.
+      required:
+      - type
     RefreshRequest:
       type: object
       properties:
@@ -1466,6 +2876,18 @@ components:
       required:
       - access
       - refresh
+    TypingClientFrameRequest:
+      type: object
+      properties:
+        companyId:
+          type: string
+          format: uuid
+          description: Required for a manager.
+        type:
+          type: string
+          const: typing
+      required:
+      - type
     UploadRequest:
       type: object
       properties:

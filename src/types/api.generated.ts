@@ -121,6 +121,58 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/chat": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description With `since`, the later messages, oldest first. Without it, newest first. */
+        get: operations["chat_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/conversations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description One per visible company, newest message first, all on one page. */
+        get: operations["conversations_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/deletion-requests": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        get: operations["deletion_requests_list"];
+        put?: never;
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        post: operations["deletion_requests_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/devices/{push_token}": {
         parameters: {
             query?: never;
@@ -242,6 +294,92 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/inquiries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Newest reply first. A manager's list that includes `open` is longest waiting first. */
+        get: operations["inquiries_list"];
+        put?: never;
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        post: operations["inquiries_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inquiries/{inquiry_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        get: operations["inquiries_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inquiries/{inquiry_id}/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        post: operations["inquiries_messages_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inquiries/{inquiry_id}/status": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Closes the inquiry. Any other change is 409 `invalid_status_transition`. */
+        post: operations["inquiries_status_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inquiries/counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        get: operations["inquiries_counts_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/me": {
         parameters: {
             query?: never;
@@ -258,6 +396,43 @@ export interface paths {
         head?: never;
         /** @description Runs in a transaction whose row policies are those of the access token's user. */
         patch: operations["me_partial_update"];
+        trace?: never;
+    };
+    "/meetings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        get: operations["meetings_list"];
+        put?: never;
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        post: operations["meetings_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/meetings/{meeting_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        get: operations["meetings_retrieve"];
+        put?: never;
+        post?: never;
+        /** @description Cancel the meeting. */
+        delete: operations["meetings_destroy"];
+        options?: never;
+        head?: never;
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        patch: operations["meetings_partial_update"];
         trace?: never;
     };
     "/notifications": {
@@ -362,6 +537,12 @@ export interface components {
             height: number | null;
             hasThumbnail: boolean;
         };
+        Author: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            role: components["schemas"]["Role"];
+        };
         ChangeFrame: {
             /** @constant */
             readonly type: "change";
@@ -373,10 +554,118 @@ export interface components {
             name: string;
             values: components["schemas"]["FacetValue"][];
         };
+        ChatAckFrame: {
+            /** @constant */
+            readonly type: "ack";
+            /** Format: uuid */
+            id: string;
+            clientId: string;
+            /** Format: uuid */
+            companyId: string;
+            sequenceNumber: number;
+            /** Format: date-time */
+            at: string;
+        };
+        ChatClientFrameRequest: components["schemas"]["MessageClientFrameRequest"] | components["schemas"]["TypingClientFrameRequest"] | components["schemas"]["ReadClientFrameRequest"] | components["schemas"]["PingClientFrameRequest"];
+        ChatFrame: components["schemas"]["ChatMessageFrame"] | components["schemas"]["ChatAckFrame"] | components["schemas"]["ChatTypingFrame"] | components["schemas"]["ChatReadFrame"] | components["schemas"]["ChatPongFrame"] | components["schemas"]["ErrorFrame"];
+        ChatMessage: {
+            /** Format: uuid */
+            id: string;
+            clientId: string;
+            /** Format: uuid */
+            authorId: string;
+            author: components["schemas"]["Author"];
+            body: string;
+            attachments: components["schemas"]["Attachment"][];
+            /** Format: date-time */
+            at: string;
+            /** Format: uuid */
+            companyId: string;
+            sequenceNumber: number;
+        };
+        ChatMessageFrame: {
+            /** Format: uuid */
+            id: string;
+            clientId: string;
+            /** Format: uuid */
+            authorId: string;
+            author: components["schemas"]["Author"];
+            body: string;
+            attachments: components["schemas"]["Attachment"][];
+            /** Format: date-time */
+            at: string;
+            /** Format: uuid */
+            companyId: string;
+            sequenceNumber: number;
+            /** @constant */
+            readonly type: "message";
+        };
+        ChatPage: {
+            /** Format: uuid */
+            companyId: string;
+            lastSequenceNumber: number;
+            /** @description How far this user has read. */
+            readSequenceNumber: number;
+            /** @description How far anyone of the other role has read. */
+            counterpartReadSequenceNumber: number;
+            results: components["schemas"]["ChatMessage"][];
+            nextCursor: string | null;
+        };
+        ChatPongFrame: {
+            /** @constant */
+            readonly type: "pong";
+            conversations: components["schemas"]["ConversationState"][];
+        };
+        ChatReadFrame: {
+            /** @constant */
+            readonly type: "read";
+            /** Format: uuid */
+            companyId: string;
+            user: components["schemas"]["Author"];
+            sequenceNumber: number;
+        };
+        ChatTypingFrame: {
+            /** @constant */
+            readonly type: "typing";
+            /** Format: uuid */
+            companyId: string;
+            user: components["schemas"]["Author"];
+        };
+        /** @enum {string} */
+        ClaimCategory: "quality" | "damage" | "quantity" | "delay" | "documents" | "other";
+        /** @enum {string} */
+        ClaimOutcome: "credit" | "replacement" | "rejected" | "no_action";
         CompanySummary: {
             /** Format: uuid */
             id: string;
             name: string;
+        };
+        Conversation: {
+            /** Format: uuid */
+            companyId: string;
+            lastSequenceNumber: number;
+            /** @description How far this user has read. */
+            readSequenceNumber: number;
+            /** @description How far anyone of the other role has read. */
+            counterpartReadSequenceNumber: number;
+            companyName: string;
+            /** @description The manager for a customer, else the company. */
+            counterpartName: string;
+            lastMessage: components["schemas"]["ChatMessage"] | null;
+            unreadCount: number;
+        };
+        ConversationList: {
+            results: components["schemas"]["Conversation"][];
+            nextCursor: string | null;
+        };
+        ConversationState: {
+            /** Format: uuid */
+            companyId: string;
+            lastSequenceNumber: number;
+            /** @description How far this user has read. */
+            readSequenceNumber: number;
+            /** @description How far anyone of the other role has read. */
+            counterpartReadSequenceNumber: number;
         };
         CurrentFile: {
             /** Format: uuid */
@@ -385,6 +674,12 @@ export interface components {
             mimeType: string;
             sizeBytes: number;
             readonly version: number;
+        };
+        DeletionRequest: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            createdAt: string;
         };
         Download: {
             /** Format: uuid */
@@ -443,6 +738,98 @@ export interface components {
             /** Format: email */
             email: string;
         };
+        InquiryCounts: {
+            qa: components["schemas"]["InquiryStatusCounts"];
+            cc: components["schemas"]["InquiryStatusCounts"];
+        };
+        InquiryDetail: {
+            /** Format: uuid */
+            id: string;
+            reference: string;
+            type: components["schemas"]["InquiryType"];
+            status: components["schemas"]["InquiryStatus"];
+            subject: string;
+            /** Format: uuid */
+            authorId: string;
+            /** Format: uuid */
+            companyId: string;
+            companyName: string;
+            /** Format: uuid */
+            productId: string | null;
+            productCode: string | null;
+            productName: string | null;
+            /** Format: uuid */
+            orderId: string | null;
+            orderNumber: string | null;
+            outcome: components["schemas"]["ClaimOutcome"] | components["schemas"]["Null"];
+            lastMessagePreview: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            lastReplyAt: string;
+            /**
+             * Format: date-time
+             * @description Null unless the status is `open`.
+             */
+            waitingSince: string | null;
+            category: components["schemas"]["ClaimCategory"] | components["schemas"]["Null"];
+            /** Format: uuid */
+            orderLineId: string | null;
+            orderLineProductName: string | null;
+            lotNumber: string;
+            canClose: boolean;
+            /** @description Oldest first. */
+            messages: components["schemas"]["Message"][];
+        };
+        InquiryReplyRequest: {
+            clientId: string;
+            body: string;
+            attachmentIds?: string[];
+        };
+        /** @enum {string} */
+        InquiryStatus: "open" | "answered" | "closed";
+        InquiryStatusChangeRequest: {
+            status: components["schemas"]["InquiryStatus"];
+            outcome?: components["schemas"]["ClaimOutcome"] | components["schemas"]["Null"];
+        };
+        InquiryStatusCounts: {
+            open: number;
+            answered: number;
+            closed: number;
+        };
+        InquirySummary: {
+            /** Format: uuid */
+            id: string;
+            reference: string;
+            type: components["schemas"]["InquiryType"];
+            status: components["schemas"]["InquiryStatus"];
+            subject: string;
+            /** Format: uuid */
+            authorId: string;
+            /** Format: uuid */
+            companyId: string;
+            companyName: string;
+            /** Format: uuid */
+            productId: string | null;
+            productCode: string | null;
+            productName: string | null;
+            /** Format: uuid */
+            orderId: string | null;
+            orderNumber: string | null;
+            outcome: components["schemas"]["ClaimOutcome"] | components["schemas"]["Null"];
+            lastMessagePreview: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            lastReplyAt: string;
+            /**
+             * Format: date-time
+             * @description Null unless the status is `open`.
+             */
+            waitingSince: string | null;
+        };
+        /** @enum {string} */
+        InquiryType: "qa" | "cc";
         LocalCopy: {
             /** Format: uuid */
             id: string;
@@ -473,6 +860,86 @@ export interface components {
             manager: components["schemas"]["Manager"] | null;
             managedCompanies: components["schemas"]["CompanySummary"][];
         };
+        Meeting: {
+            /** Format: uuid */
+            id: string;
+            company: components["schemas"]["CompanySummary"];
+            title: string;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            location: string;
+            /** Format: date-time */
+            cancelledAt: string | null;
+            createdBy: components["schemas"]["Author"];
+        };
+        MeetingCreateRequest: {
+            title: string;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            location?: string;
+            /** Format: uuid */
+            companyId: string;
+            clientId?: string;
+        };
+        MeetingDetail: {
+            /** Format: uuid */
+            id: string;
+            company: components["schemas"]["CompanySummary"];
+            title: string;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            location: string;
+            /** Format: date-time */
+            cancelledAt: string | null;
+            createdBy: components["schemas"]["Author"];
+            /** @description The meeting as an iCalendar file. */
+            readonly ics: string;
+        };
+        Message: {
+            /** Format: uuid */
+            id: string;
+            clientId: string;
+            /** Format: uuid */
+            authorId: string;
+            author: components["schemas"]["Author"];
+            body: string;
+            attachments: components["schemas"]["Attachment"][];
+            /** Format: date-time */
+            at: string;
+        };
+        MessageClientFrameRequest: {
+            /**
+             * Format: uuid
+             * @description Required for a manager.
+             */
+            companyId?: string;
+            /** @constant */
+            type: "message";
+            clientId: string;
+            body?: string;
+            attachments?: string[];
+        };
+        NewInquiryRequest: {
+            clientId: string;
+            body: string;
+            attachmentIds?: string[];
+            type: components["schemas"]["InquiryType"];
+            subject?: string;
+            /** Format: uuid */
+            productId?: string | null;
+            /** Format: uuid */
+            orderId?: string | null;
+            /** Format: uuid */
+            orderLineId?: string | null;
+            lotNumber?: string;
+            category?: components["schemas"]["ClaimCategory"] | components["schemas"]["Null"];
+        };
         Notification: {
             /** Format: uuid */
             id: string;
@@ -489,8 +956,21 @@ export interface components {
             readonly type: "notification";
             notification: components["schemas"]["Notification"];
         };
+        Null: null;
+        PaginatedDeletionRequestList: {
+            results: components["schemas"]["DeletionRequest"][];
+            nextCursor: string | null;
+        };
         PaginatedDownloadList: {
             results: components["schemas"]["Download"][];
+            nextCursor: string | null;
+        };
+        PaginatedInquirySummaryList: {
+            results: components["schemas"]["InquirySummary"][];
+            nextCursor: string | null;
+        };
+        PaginatedMeetingList: {
+            results: components["schemas"]["Meeting"][];
             nextCursor: string | null;
         };
         PaginatedNotificationList: {
@@ -507,9 +987,21 @@ export interface components {
             /** @description The downloaded version; by default the current one. */
             version?: number;
         };
+        PatchedMeetingUpdateRequest: {
+            title?: string;
+            /** Format: date-time */
+            startAt?: string;
+            /** Format: date-time */
+            endAt?: string;
+            location?: string;
+        };
         PatchedNotificationSettingsRequest: {
             notifyOrders?: boolean;
             notifyInquiries?: boolean;
+        };
+        PingClientFrameRequest: {
+            /** @constant */
+            type: "ping";
         };
         Product: {
             /** Format: uuid */
@@ -557,6 +1049,17 @@ export interface components {
             /** Format: uuid */
             pendingNotificationId: string | null;
         };
+        ReadClientFrameRequest: {
+            /**
+             * Format: uuid
+             * @description Required for a manager.
+             */
+            companyId?: string;
+            /** @constant */
+            type: "read";
+            /** @description The last message on screen. Defaults to the newest one. */
+            sequenceNumber?: number;
+        };
         RefreshRequest: {
             refresh: string;
         };
@@ -584,6 +1087,15 @@ export interface components {
         TokenPair: {
             access: string;
             refresh: string;
+        };
+        TypingClientFrameRequest: {
+            /**
+             * Format: uuid
+             * @description Required for a manager.
+             */
+            companyId?: string;
+            /** @constant */
+            type: "typing";
         };
         UploadRequest: {
             /** Format: binary */
@@ -900,6 +1412,170 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    chat_retrieve: {
+        parameters: {
+            query?: {
+                /** @description Required for a manager. */
+                companyId?: string;
+                cursor?: string;
+                /** @description A sequence number. */
+                since?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChatPage"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    conversations_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConversationList"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    deletion_requests_list: {
+        parameters: {
+            query?: {
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedDeletionRequestList"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    deletion_requests_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeletionRequest"];
+                };
+            };
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeletionRequest"];
+                };
             };
             /** @description The request failed. `message` is fit to show to a user. */
             503: {
@@ -1280,6 +1956,253 @@ export interface operations {
             };
         };
     };
+    inquiries_list: {
+        parameters: {
+            query?: {
+                companyId?: string;
+                cursor?: string;
+                status?: ("open" | "answered" | "closed")[];
+                type?: "qa" | "cc";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedInquirySummaryList"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    inquiries_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewInquiryRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InquiryDetail"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    inquiries_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                inquiry_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InquiryDetail"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    inquiries_messages_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                inquiry_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["InquiryReplyRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Message"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    inquiries_status_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                inquiry_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["InquiryStatusChangeRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InquiryDetail"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    inquiries_counts_retrieve: {
+        parameters: {
+            query?: {
+                companyId?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InquiryCounts"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
     me_retrieve: {
         parameters: {
             query?: never;
@@ -1336,6 +2259,207 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Me"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    meetings_list: {
+        parameters: {
+            query?: {
+                companyId?: string;
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedMeetingList"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    meetings_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["MeetingCreateRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MeetingDetail"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    meetings_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                meeting_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MeetingDetail"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    meetings_destroy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                meeting_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    meetings_partial_update: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                meeting_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PatchedMeetingUpdateRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MeetingDetail"];
                 };
             };
             /** @description The request failed. `message` is fit to show to a user. */
