@@ -1,5 +1,4 @@
 from collections.abc import Collection
-from dataclasses import dataclass
 from datetime import UTC, date, datetime
 from uuid import UUID
 
@@ -26,16 +25,6 @@ SELECT array_agg(lat ORDER BY at), array_agg(lng ORDER BY at),
     array_agg(date_part('epoch', at) ORDER BY at)
 FROM orders_position WHERE shipment_id = %s
 """
-
-
-@dataclass(frozen=True)
-class Tracking:
-    shipment: Shipment
-    trail: list[Fix]
-
-    @property
-    def latest_fix(self) -> Fix | None:
-        return self.trail[-1] if self.trail else None
 
 
 def list_orders(
@@ -117,12 +106,14 @@ def prefetch_shipment_lines(shipments: QuerySet[Shipment]) -> QuerySet[Shipment]
     return shipments.prefetch_related(Prefetch("lines", lines, to_attr="sorted_lines"))
 
 
-def get_tracking(*, user: User, shipment_id: UUID) -> Tracking:
+def get_tracked_shipment(*, user: User, shipment_id: UUID) -> Shipment:
+    """Return the shipment with its `trail` loaded."""
     shipment = get_shipment(user=user, shipment_id=shipment_id)
     if not shipment.is_trackable:
         message = "Tracking is available only while a shipment is in transit."
         raise ConflictError("tracking_unavailable", message)
-    return Tracking(shipment, load_trail(shipment))
+    shipment.trail = load_trail(shipment)
+    return shipment
 
 
 def load_trail(shipment: Shipment) -> list[Fix]:

@@ -5,6 +5,7 @@ from apps.accounts.models import Company
 from apps.common.models import UuidModel
 from apps.orders.models.orders import Order, OrderLine, OrderStatus
 from apps.orders.quantities import QuantityField
+from apps.orders.trails import Fix
 
 
 class ShipmentMode(models.TextChoices):
@@ -29,6 +30,9 @@ class Shipment(UuidModel):
     client_id = models.CharField(max_length=64, blank=True)
     created_at = models.DateTimeField(default=timezone.now)
 
+    # Loaded by `get_tracked_shipment`, oldest first.
+    trail: list[Fix]
+
     class Meta:
         constraints = [
             models.UniqueConstraint(name="shipment_number_unique", fields=["order", "number"])
@@ -40,6 +44,10 @@ class Shipment(UuidModel):
     @property
     def is_trackable(self) -> bool:
         return self.delivered_at is None and self.order.status == OrderStatus.IN_TRANSIT
+
+    @property
+    def latest_fix(self) -> Fix | None:
+        return self.trail[-1] if self.trail else None
 
 
 class ShipmentLine(UuidModel):

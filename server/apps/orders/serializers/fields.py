@@ -1,0 +1,54 @@
+from decimal import Decimal
+from typing import Any
+
+from django.db.models import Model
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from apps.orders.models import OrderEvent
+from apps.orders.quantities import format_quantity, parse_quantity
+
+MAX_LINE_COUNT = 200
+
+
+@extend_schema_field({"type": "string", "description": "A plain decimal, such as `12.500`."})
+class QuantityField(serializers.Field[Decimal, str, str, Any]):
+    def to_internal_value(self, data: object) -> Decimal:
+        # A JSON number has already lost its scale.
+        if not isinstance(data, str):
+            raise serializers.ValidationError('Send the quantity as text, such as "12.5".')
+        try:
+            return parse_quantity(data)
+        except ValueError as error:
+            raise serializers.ValidationError(str(error)) from error
+
+    def to_representation(self, value: Decimal) -> str:
+        return format_quantity(value)
+
+
+class NullableTextField(serializers.CharField):
+    """A response field that is null when the column is blank."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(allow_null=True, **kwargs)
+
+    def to_representation(self, value: str) -> Any:
+        return value or None
+
+
+class OptionalTextField(serializers.CharField):
+    """A request field as long as `column` of `model`. Null is stored as blank."""
+
+    def __init__(self, model: type[Model], column: str, **kwargs: Any) -> None:
+        max_length = getattr(model, column).field.max_length
+        super().__init__(
+            max_length=max_length, required=False, allow_blank=True, allow_null=True, **kwargs
+        )
+
+    def run_validation(self, data: Any = serializers.empty) -> Any:
+        return super().run_validation("" if data is None else data)
+
+
+class NoteField(OptionalTextField):
+    def __init__(self) -> None:
+        super().__init__(OrderEvent, "note")
