@@ -52,3 +52,19 @@ class OptionalTextField(serializers.CharField):
 class NoteField(OptionalTextField):
     def __init__(self) -> None:
         super().__init__(OrderEvent, "note")
+
+
+class LineListField(serializers.ListField):
+    default_error_messages = {
+        "empty": "Add at least one product.",
+        "max_length": "Use at most {max_length} lines.",
+    }
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=MAX_LINE_COUNT, **kwargs)
+
+    def run_child_validation(self, data: list[Any]) -> list[Any]:
+        # ListField checks the length only after it has validated every item.
+        if len(data) > MAX_LINE_COUNT:
+            self.fail("max_length", max_length=MAX_LINE_COUNT)
+        return super().run_child_validation(data)

@@ -10,7 +10,7 @@ from apps.orders.models import Order, OrderStatus, Unit
 from apps.orders.serializers.documents import ShippingDocumentSerializer
 from apps.orders.serializers.events import OrderEventSerializer
 from apps.orders.serializers.fields import (
-    MAX_LINE_COUNT,
+    LineListField,
     NoteField,
     NullableTextField,
     OptionalTextField,
@@ -96,12 +96,7 @@ class NewOrderSerializer(Serializer):
     poNumber = OptionalTextField(Order, "po_number", source="po_number")
     shipTo = OptionalTextField(Order, "ship_to", source="ship_to")
     requestedDate = serializers.DateField(source="requested_date", required=False, allow_null=True)
-    lines = serializers.ListField(
-        child=NewOrderLineSerializer(),
-        allow_empty=False,
-        max_length=MAX_LINE_COUNT,
-        error_messages={"empty": "Add at least one product."},
-    )
+    lines = LineListField(child=NewOrderLineSerializer(), allow_empty=False)
 
 
 class OrderStatusChangeSerializer(Serializer):

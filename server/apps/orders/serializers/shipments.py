@@ -3,7 +3,7 @@ from rest_framework import serializers
 from apps.common.serializers import ClientIdField, Serializer
 from apps.orders.models import Shipment, ShipmentLine, ShipmentMode, Unit
 from apps.orders.serializers.fields import (
-    MAX_LINE_COUNT,
+    LineListField,
     NoteField,
     NullableTextField,
     OptionalTextField,
@@ -64,9 +64,7 @@ class ShipmentValuesSerializer(Serializer):
     carrierRef = OptionalTextField(Shipment, "carrier_ref", source="carrier_ref")
     destination = NewDestinationSerializer(source="*", required=False)
     eta = serializers.DateField(required=False, allow_null=True)
-    lines = serializers.ListField(
-        child=NewShipmentLineSerializer(), required=False, max_length=MAX_LINE_COUNT
-    )
+    lines = LineListField(child=NewShipmentLineSerializer(), required=False)
 
 
 class NewShipmentSerializer(ShipmentValuesSerializer):

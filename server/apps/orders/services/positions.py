@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 from django.utils import timezone
 
@@ -12,6 +12,8 @@ from apps.orders.models import OrderStatus, Position, Shipment
 from apps.orders.trails import Fix
 
 MAX_CLOCK_SKEW = timedelta(minutes=2)
+# Trackers whose clock was never set report 1970 or 1980.
+MIN_FIX_TIME = datetime(2000, 1, 1, tzinfo=UTC)
 INSERT_BATCH_SIZE = 2000
 
 
@@ -19,6 +21,8 @@ def validate_fix(fix: Fix, *, field_prefix: str = "") -> None:
     validate_coordinates(fix.lat, fix.lng, field_prefix=field_prefix)
     if fix.at > timezone.now() + MAX_CLOCK_SKEW:
         raise InvalidFieldError(f"{field_prefix}at", "A position's time can't be in the future.")
+    if fix.at < MIN_FIX_TIME:
+        raise InvalidFieldError(f"{field_prefix}at", "This time is too far in the past.")
 
 
 def record_positions(*, shipment: Shipment, fixes: Sequence[Fix]) -> None:
