@@ -1225,6 +1225,357 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /orders:
+    get:
+      operationId: orders_list
+      description: Orders, newest first. `from` and `to` bound the order date, inclusively.
+      parameters:
+      - in: query
+        name: companyId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - received
+            - confirmed
+            - in_production
+            - shipped
+            - in_transit
+            - delivered
+            - cancelled
+            type: string
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - orders
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrderSummaryList'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: orders_create
+      description: Place an order. A repeated `clientId` returns the stored order
+        with 200.
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewOrderRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderDetail'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderDetail'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}:
+    get:
+      operationId: orders_retrieve
+      description: Runs in a transaction whose row policies are those of the access
+        token's user.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderDetail'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}/documents:
+    post:
+      operationId: orders_documents_create
+      description: Add a document. A repeated `clientId` returns the stored document
+        with 200.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewDocumentRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShippingDocument'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShippingDocument'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}/documents/{document_id}:
+    delete:
+      operationId: orders_documents_destroy
+      description: Withdraw the document. The order's history keeps it.
+      parameters:
+      - in: path
+        name: document_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}/eta:
+    post:
+      operationId: orders_eta_create
+      description: A delivered or cancelled order gives 409 `order_closed`.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderEtaChangeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderDetail'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}/shipments:
+    post:
+      operationId: orders_shipments_create
+      description: Add a shipment. A repeated `clientId` returns the stored shipment
+        with 200.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewShipmentRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shipment'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shipment'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}/status:
+    post:
+      operationId: orders_status_create
+      description: A status outside `nextStatuses` gives 409 `invalid_status_transition`.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderStatusChangeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderDetail'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /products:
     get:
       operationId: products_list
@@ -1372,6 +1723,182 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ProductFacets'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shipments/{shipment_id}:
+    get:
+      operationId: shipments_retrieve
+      description: The position and trail, oldest first. 409 `tracking_unavailable`
+        unless in transit.
+      parameters:
+      - in: path
+        name: shipment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shipments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tracking'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: shipments_partial_update
+      description: Correct the given fields. `lines` replaces all lines.
+      parameters:
+      - in: path
+        name: shipment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shipments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedShipmentCorrectionRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shipment'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: shipments_destroy
+      description: Void the shipment. The order's history keeps it.
+      parameters:
+      - in: path
+        name: shipment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shipments
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shipments/{shipment_id}/delivery:
+    post:
+      operationId: shipments_delivery_create
+      description: Mark the shipment delivered. The order's status does not change.
+      parameters:
+      - in: path
+        name: shipment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shipments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shipment'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shipments/{shipment_id}/positions:
+    post:
+      operationId: shipments_positions_create
+      description: Add a position. A repeated `at` returns the stored position.
+      parameters:
+      - in: path
+        name: shipment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shipments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Position'
           description: ''
         4XX:
           description: The request failed. `message` is fit to show to a user.
@@ -1795,6 +2322,35 @@ components:
       required:
       - createdAt
       - id
+    Destination:
+      type: object
+      properties:
+        name:
+          type:
+          - string
+          - 'null'
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+      required:
+      - lat
+      - lng
+      - name
+    DocumentKind:
+      enum:
+      - invoice
+      - packing_list
+      - bill_of_lading
+      - coa
+      - other
+      type: string
     Download:
       type: object
       properties:
@@ -2428,6 +2984,52 @@ components:
       required:
       - clientId
       - type
+    NewDestinationRequest:
+      type: object
+      properties:
+        name:
+          type:
+          - string
+          - 'null'
+          maxLength: 300
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+    NewDocumentRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        name:
+          type: string
+          description: Replaces the part's file name, which phones send percent-encoded.
+        clientId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        kind:
+          $ref: '#/components/schemas/DocumentKind'
+        title:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        lotNumber:
+          type:
+          - string
+          - 'null'
+          maxLength: 60
+      required:
+      - file
+      - kind
     NewInquiryRequest:
       type: object
       properties:
@@ -2480,6 +3082,105 @@ components:
       - body
       - clientId
       - type
+    NewOrderLineRequest:
+      type: object
+      properties:
+        productId:
+          type: string
+          format: uuid
+        quantity:
+          type: string
+          description: A plain decimal, such as `12.500`.
+        unit:
+          $ref: '#/components/schemas/Unit'
+      required:
+      - productId
+      - quantity
+      - unit
+    NewOrderRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        poNumber:
+          type:
+          - string
+          - 'null'
+          maxLength: 60
+        shipTo:
+          type:
+          - string
+          - 'null'
+          maxLength: 300
+        requestedDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewOrderLineRequest'
+          maxItems: 200
+      required:
+      - lines
+    NewShipmentLineRequest:
+      type: object
+      properties:
+        orderLineId:
+          type: string
+          format: uuid
+        quantity:
+          type: string
+          description: A plain decimal, such as `12.500`.
+        lotNumber:
+          type:
+          - string
+          - 'null'
+          maxLength: 60
+        bestBefore:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - orderLineId
+      - quantity
+    NewShipmentRequest:
+      type: object
+      properties:
+        number:
+          type:
+          - string
+          - 'null'
+          maxLength: 60
+        carrierRef:
+          type:
+          - string
+          - 'null'
+          maxLength: 60
+        destination:
+          $ref: '#/components/schemas/NewDestinationRequest'
+        eta:
+          type:
+          - string
+          - 'null'
+          format: date
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewShipmentLineRequest'
+          maxItems: 200
+        clientId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        mode:
+          $ref: '#/components/schemas/ShipmentMode'
+      required:
+      - mode
     Notification:
       type: object
       properties:
@@ -2519,6 +3220,314 @@ components:
       - type
     'Null':
       type: 'null'
+    OrderDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        companyId:
+          type: string
+          format: uuid
+        company:
+          $ref: '#/components/schemas/CompanySummary'
+        orderDate:
+          type: string
+          format: date
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        eta:
+          type:
+          - string
+          - 'null'
+          format: date
+        nextShipmentEta:
+          type:
+          - string
+          - 'null'
+          format: date
+          description: The earliest ETA of an undelivered shipment. An open order
+            is delayed when this date or `eta` is before the viewer's date.
+        deliveredAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        poNumber:
+          type:
+          - string
+          - 'null'
+        firstProductName:
+          type:
+          - string
+          - 'null'
+        lineCount:
+          type: integer
+        appNumber:
+          type:
+          - string
+          - 'null'
+        shipTo:
+          type:
+          - string
+          - 'null'
+        requestedDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        nextStatuses:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderStatus'
+          readOnly: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLine'
+        shipments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shipment'
+        documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShippingDocument'
+        history:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderEvent'
+          description: Newest first.
+      required:
+      - appNumber
+      - company
+      - companyId
+      - deliveredAt
+      - documents
+      - eta
+      - firstProductName
+      - history
+      - id
+      - lineCount
+      - lines
+      - nextShipmentEta
+      - nextStatuses
+      - number
+      - orderDate
+      - poNumber
+      - requestedDate
+      - shipTo
+      - shipments
+      - status
+    OrderEtaChangeRequest:
+      type: object
+      properties:
+        eta:
+          type:
+          - string
+          - 'null'
+          format: date
+        reason:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+      required:
+      - eta
+    OrderEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orderId:
+          type: string
+          format: uuid
+        orderNumber:
+          type: string
+        kind:
+          $ref: '#/components/schemas/OrderEventKind'
+        to:
+          oneOf:
+          - $ref: '#/components/schemas/OrderStatus'
+          - $ref: '#/components/schemas/Null'
+        fromEta:
+          type:
+          - string
+          - 'null'
+          format: date
+        toEta:
+          type:
+          - string
+          - 'null'
+          format: date
+        shipment:
+          oneOf:
+          - $ref: '#/components/schemas/ShipmentSummary'
+          - type: 'null'
+        document:
+          oneOf:
+          - $ref: '#/components/schemas/ShippingDocument'
+          - type: 'null'
+        note:
+          type:
+          - string
+          - 'null'
+        actor:
+          oneOf:
+          - $ref: '#/components/schemas/Author'
+          - type: 'null'
+        at:
+          type: string
+          format: date-time
+        from:
+          oneOf:
+          - $ref: '#/components/schemas/OrderStatus'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - actor
+      - at
+      - document
+      - from
+      - fromEta
+      - id
+      - kind
+      - note
+      - orderId
+      - orderNumber
+      - shipment
+      - to
+      - toEta
+    OrderEventKind:
+      enum:
+      - status_changed
+      - eta_changed
+      - shipment_added
+      - shipment_corrected
+      - shipment_delivered
+      - shipment_voided
+      - document_added
+      - document_withdrawn
+      type: string
+    OrderLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        lineNumber:
+          type: integer
+        productId:
+          type: string
+          format: uuid
+        productCode:
+          type: string
+        productName:
+          type: string
+        isProductArchived:
+          type: boolean
+        quantity:
+          type: string
+          description: A plain decimal, such as `12.500`.
+        unit:
+          $ref: '#/components/schemas/Unit'
+        shippedQuantity:
+          type:
+          - string
+          - 'null'
+          description: A plain decimal, such as `12.500`.
+      required:
+      - id
+      - isProductArchived
+      - lineNumber
+      - productCode
+      - productId
+      - productName
+      - quantity
+      - shippedQuantity
+      - unit
+    OrderStatus:
+      enum:
+      - received
+      - confirmed
+      - in_production
+      - shipped
+      - in_transit
+      - delivered
+      - cancelled
+      type: string
+    OrderStatusChangeRequest:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        note:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+      required:
+      - status
+    OrderSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        companyId:
+          type: string
+          format: uuid
+        company:
+          $ref: '#/components/schemas/CompanySummary'
+        orderDate:
+          type: string
+          format: date
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        eta:
+          type:
+          - string
+          - 'null'
+          format: date
+        nextShipmentEta:
+          type:
+          - string
+          - 'null'
+          format: date
+          description: The earliest ETA of an undelivered shipment. An open order
+            is delayed when this date or `eta` is before the viewer's date.
+        deliveredAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        poNumber:
+          type:
+          - string
+          - 'null'
+        firstProductName:
+          type:
+          - string
+          - 'null'
+        lineCount:
+          type: integer
+      required:
+      - company
+      - companyId
+      - deliveredAt
+      - eta
+      - firstProductName
+      - id
+      - lineCount
+      - nextShipmentEta
+      - number
+      - orderDate
+      - poNumber
+      - status
     PaginatedDeletionRequestList:
       type: object
       required:
@@ -2589,6 +3598,20 @@ components:
           type:
           - string
           - 'null'
+    PaginatedOrderSummaryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderSummary'
+        nextCursor:
+          type:
+          - string
+          - 'null'
     PaginatedProductCardList:
       type: object
       required:
@@ -2637,6 +3660,38 @@ components:
           type: boolean
         notifyInquiries:
           type: boolean
+    PatchedShipmentCorrectionRequest:
+      type: object
+      properties:
+        number:
+          type:
+          - string
+          - 'null'
+          maxLength: 60
+        carrierRef:
+          type:
+          - string
+          - 'null'
+          maxLength: 60
+        destination:
+          $ref: '#/components/schemas/NewDestinationRequest'
+        eta:
+          type:
+          - string
+          - 'null'
+          format: date
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewShipmentLineRequest'
+          maxItems: 200
+        mode:
+          $ref: '#/components/schemas/ShipmentMode'
+        note:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
     PingClientFrameRequest:
       type: object
       properties:
@@ -2645,6 +3700,38 @@ components:
           const: ping
       required:
       - type
+    Position:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - lat
+      - lng
+    PositionRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - lat
+      - lng
     Product:
       type: object
       properties:
@@ -2826,6 +3913,151 @@ components:
       - manager
       - admin
       type: string
+    Shipment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        mode:
+          $ref: '#/components/schemas/ShipmentMode'
+        carrierRef:
+          type:
+          - string
+          - 'null'
+        orderId:
+          type: string
+          format: uuid
+        destination:
+          $ref: '#/components/schemas/Destination'
+        eta:
+          type:
+          - string
+          - 'null'
+          format: date
+        deliveredAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        isTrackable:
+          type: boolean
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShipmentLine'
+      required:
+      - carrierRef
+      - deliveredAt
+      - destination
+      - eta
+      - id
+      - isTrackable
+      - lines
+      - mode
+      - number
+      - orderId
+    ShipmentLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orderLineId:
+          type: string
+          format: uuid
+        productName:
+          type: string
+        quantity:
+          type: string
+          description: A plain decimal, such as `12.500`.
+        unit:
+          $ref: '#/components/schemas/Unit'
+        lotNumber:
+          type:
+          - string
+          - 'null'
+        bestBefore:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - bestBefore
+      - id
+      - lotNumber
+      - orderLineId
+      - productName
+      - quantity
+      - unit
+    ShipmentMode:
+      enum:
+      - truck
+      - ship
+      type: string
+    ShipmentSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        mode:
+          $ref: '#/components/schemas/ShipmentMode'
+        carrierRef:
+          type:
+          - string
+          - 'null'
+      required:
+      - carrierRef
+      - id
+      - mode
+      - number
+    ShippingDocument:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        mimeType:
+          type: string
+        sizeBytes:
+          type: integer
+        orderId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/DocumentKind'
+        title:
+          type: string
+        lotNumber:
+          type:
+          - string
+          - 'null'
+        createdAt:
+          type: string
+          format: date-time
+        withdrawnAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - createdAt
+      - fileName
+      - id
+      - kind
+      - lotNumber
+      - mimeType
+      - orderId
+      - sizeBytes
+      - title
+      - withdrawnAt
     SourceType:
       enum:
       - tech_file
@@ -2876,6 +4108,70 @@ components:
       required:
       - access
       - refresh
+    Tracking:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        mode:
+          $ref: '#/components/schemas/ShipmentMode'
+        carrierRef:
+          type:
+          - string
+          - 'null'
+        orderId:
+          type: string
+          format: uuid
+        destination:
+          $ref: '#/components/schemas/Destination'
+        eta:
+          type:
+          - string
+          - 'null'
+          format: date
+        orderNumber:
+          type: string
+        orderEta:
+          type:
+          - string
+          - 'null'
+          format: date
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+        positionAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        trail:
+          type: array
+          items:
+            $ref: '#/components/schemas/Position'
+      required:
+      - carrierRef
+      - destination
+      - eta
+      - id
+      - lat
+      - lng
+      - mode
+      - number
+      - orderEta
+      - orderId
+      - orderNumber
+      - positionAt
+      - trail
     TypingClientFrameRequest:
       type: object
       properties:
@@ -2888,6 +4184,13 @@ components:
           const: typing
       required:
       - type
+    Unit:
+      enum:
+      - kg
+      - t
+      - bag
+      - drum
+      type: string
     UploadRequest:
       type: object
       properties:

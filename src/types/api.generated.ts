@@ -469,6 +469,126 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/orders": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Orders, newest first. `from` and `to` bound the order date, inclusively. */
+        get: operations["orders_list"];
+        put?: never;
+        /** @description Place an order. A repeated `clientId` returns the stored order with 200. */
+        post: operations["orders_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/orders/{order_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        get: operations["orders_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/orders/{order_id}/documents": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Add a document. A repeated `clientId` returns the stored document with 200. */
+        post: operations["orders_documents_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/orders/{order_id}/documents/{document_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** @description Withdraw the document. The order's history keeps it. */
+        delete: operations["orders_documents_destroy"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/orders/{order_id}/eta": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description A delivered or cancelled order gives 409 `order_closed`. */
+        post: operations["orders_eta_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/orders/{order_id}/shipments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Add a shipment. A repeated `clientId` returns the stored shipment with 200. */
+        post: operations["orders_shipments_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/orders/{order_id}/status": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description A status outside `nextStatuses` gives 409 `invalid_status_transition`. */
+        post: operations["orders_status_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/products": {
         parameters: {
             query?: never;
@@ -514,6 +634,59 @@ export interface paths {
         get: operations["products_facets_retrieve"];
         put?: never;
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/shipments/{shipment_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description The position and trail, oldest first. 409 `tracking_unavailable` unless in transit. */
+        get: operations["shipments_retrieve"];
+        put?: never;
+        post?: never;
+        /** @description Void the shipment. The order's history keeps it. */
+        delete: operations["shipments_destroy"];
+        options?: never;
+        head?: never;
+        /** @description Correct the given fields. `lines` replaces all lines. */
+        patch: operations["shipments_partial_update"];
+        trace?: never;
+    };
+    "/shipments/{shipment_id}/delivery": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Mark the shipment delivered. The order's status does not change. */
+        post: operations["shipments_delivery_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/shipments/{shipment_id}/positions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Add a position. A repeated `at` returns the stored position. */
+        post: operations["shipments_positions_create"];
         delete?: never;
         options?: never;
         head?: never;
@@ -681,6 +854,15 @@ export interface components {
             /** Format: date-time */
             createdAt: string;
         };
+        Destination: {
+            name: string | null;
+            /** Format: double */
+            lat: number | null;
+            /** Format: double */
+            lng: number | null;
+        };
+        /** @enum {string} */
+        DocumentKind: "invoice" | "packing_list" | "bill_of_lading" | "coa" | "other";
         Download: {
             /** Format: uuid */
             id: string;
@@ -925,6 +1107,23 @@ export interface components {
             body?: string;
             attachments?: string[];
         };
+        NewDestinationRequest: {
+            name?: string | null;
+            /** Format: double */
+            lat?: number | null;
+            /** Format: double */
+            lng?: number | null;
+        };
+        NewDocumentRequest: {
+            /** Format: binary */
+            file: Blob;
+            /** @description Replaces the part's file name, which phones send percent-encoded. */
+            name?: string;
+            clientId?: string;
+            kind: components["schemas"]["DocumentKind"];
+            title?: string | null;
+            lotNumber?: string | null;
+        };
         NewInquiryRequest: {
             clientId: string;
             body: string;
@@ -939,6 +1138,40 @@ export interface components {
             orderLineId?: string | null;
             lotNumber?: string;
             category?: components["schemas"]["ClaimCategory"] | components["schemas"]["Null"];
+        };
+        NewOrderLineRequest: {
+            /** Format: uuid */
+            productId: string;
+            /** @description A plain decimal, such as `12.500`. */
+            quantity: string;
+            unit: components["schemas"]["Unit"];
+        };
+        NewOrderRequest: {
+            clientId?: string;
+            poNumber?: string | null;
+            shipTo?: string | null;
+            /** Format: date */
+            requestedDate?: string | null;
+            lines: components["schemas"]["NewOrderLineRequest"][];
+        };
+        NewShipmentLineRequest: {
+            /** Format: uuid */
+            orderLineId: string;
+            /** @description A plain decimal, such as `12.500`. */
+            quantity: string;
+            lotNumber?: string | null;
+            /** Format: date */
+            bestBefore?: string | null;
+        };
+        NewShipmentRequest: {
+            number?: string | null;
+            carrierRef?: string | null;
+            destination?: components["schemas"]["NewDestinationRequest"];
+            /** Format: date */
+            eta?: string | null;
+            lines?: components["schemas"]["NewShipmentLineRequest"][];
+            clientId?: string;
+            mode: components["schemas"]["ShipmentMode"];
         };
         Notification: {
             /** Format: uuid */
@@ -957,6 +1190,110 @@ export interface components {
             notification: components["schemas"]["Notification"];
         };
         Null: null;
+        OrderDetail: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            /** Format: uuid */
+            companyId: string;
+            company: components["schemas"]["CompanySummary"];
+            /** Format: date */
+            orderDate: string;
+            status: components["schemas"]["OrderStatus"];
+            /** Format: date */
+            eta: string | null;
+            /**
+             * Format: date
+             * @description The earliest ETA of an undelivered shipment. An open order is delayed when this date or `eta` is before the viewer's date.
+             */
+            nextShipmentEta: string | null;
+            /** Format: date-time */
+            deliveredAt: string | null;
+            poNumber: string | null;
+            firstProductName: string | null;
+            lineCount: number;
+            appNumber: string | null;
+            shipTo: string | null;
+            /** Format: date */
+            requestedDate: string | null;
+            readonly nextStatuses: components["schemas"]["OrderStatus"][];
+            lines: components["schemas"]["OrderLine"][];
+            shipments: components["schemas"]["Shipment"][];
+            documents: components["schemas"]["ShippingDocument"][];
+            /** @description Newest first. */
+            history: components["schemas"]["OrderEvent"][];
+        };
+        OrderEtaChangeRequest: {
+            /** Format: date */
+            eta: string | null;
+            reason?: string | null;
+        };
+        OrderEvent: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orderId: string;
+            orderNumber: string;
+            kind: components["schemas"]["OrderEventKind"];
+            to: components["schemas"]["OrderStatus"] | components["schemas"]["Null"];
+            /** Format: date */
+            fromEta: string | null;
+            /** Format: date */
+            toEta: string | null;
+            shipment: components["schemas"]["ShipmentSummary"] | null;
+            document: components["schemas"]["ShippingDocument"] | null;
+            note: string | null;
+            actor: components["schemas"]["Author"] | null;
+            /** Format: date-time */
+            at: string;
+            from: components["schemas"]["OrderStatus"] | components["schemas"]["Null"];
+        };
+        /** @enum {string} */
+        OrderEventKind: "status_changed" | "eta_changed" | "shipment_added" | "shipment_corrected" | "shipment_delivered" | "shipment_voided" | "document_added" | "document_withdrawn";
+        OrderLine: {
+            /** Format: uuid */
+            id: string;
+            lineNumber: number;
+            /** Format: uuid */
+            productId: string;
+            productCode: string;
+            productName: string;
+            isProductArchived: boolean;
+            /** @description A plain decimal, such as `12.500`. */
+            quantity: string;
+            unit: components["schemas"]["Unit"];
+            /** @description A plain decimal, such as `12.500`. */
+            shippedQuantity: string | null;
+        };
+        /** @enum {string} */
+        OrderStatus: "received" | "confirmed" | "in_production" | "shipped" | "in_transit" | "delivered" | "cancelled";
+        OrderStatusChangeRequest: {
+            status: components["schemas"]["OrderStatus"];
+            note?: string | null;
+        };
+        OrderSummary: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            /** Format: uuid */
+            companyId: string;
+            company: components["schemas"]["CompanySummary"];
+            /** Format: date */
+            orderDate: string;
+            status: components["schemas"]["OrderStatus"];
+            /** Format: date */
+            eta: string | null;
+            /**
+             * Format: date
+             * @description The earliest ETA of an undelivered shipment. An open order is delayed when this date or `eta` is before the viewer's date.
+             */
+            nextShipmentEta: string | null;
+            /** Format: date-time */
+            deliveredAt: string | null;
+            poNumber: string | null;
+            firstProductName: string | null;
+            lineCount: number;
+        };
         PaginatedDeletionRequestList: {
             results: components["schemas"]["DeletionRequest"][];
             nextCursor: string | null;
@@ -975,6 +1312,10 @@ export interface components {
         };
         PaginatedNotificationList: {
             results: components["schemas"]["Notification"][];
+            nextCursor: string | null;
+        };
+        PaginatedOrderSummaryList: {
+            results: components["schemas"]["OrderSummary"][];
             nextCursor: string | null;
         };
         PaginatedProductCardList: {
@@ -999,9 +1340,35 @@ export interface components {
             notifyOrders?: boolean;
             notifyInquiries?: boolean;
         };
+        PatchedShipmentCorrectionRequest: {
+            number?: string | null;
+            carrierRef?: string | null;
+            destination?: components["schemas"]["NewDestinationRequest"];
+            /** Format: date */
+            eta?: string | null;
+            lines?: components["schemas"]["NewShipmentLineRequest"][];
+            mode?: components["schemas"]["ShipmentMode"];
+            note?: string | null;
+        };
         PingClientFrameRequest: {
             /** @constant */
             type: "ping";
+        };
+        Position: {
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            /** Format: date-time */
+            at: string;
+        };
+        PositionRequest: {
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            /** Format: date-time */
+            at: string;
         };
         Product: {
             /** Format: uuid */
@@ -1067,6 +1434,60 @@ export interface components {
         Resource: "order" | "inquiry" | "chat" | "meeting" | "account";
         /** @enum {string} */
         Role: "customer" | "manager" | "admin";
+        Shipment: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            mode: components["schemas"]["ShipmentMode"];
+            carrierRef: string | null;
+            /** Format: uuid */
+            orderId: string;
+            destination: components["schemas"]["Destination"];
+            /** Format: date */
+            eta: string | null;
+            /** Format: date-time */
+            deliveredAt: string | null;
+            isTrackable: boolean;
+            lines: components["schemas"]["ShipmentLine"][];
+        };
+        ShipmentLine: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orderLineId: string;
+            productName: string;
+            /** @description A plain decimal, such as `12.500`. */
+            quantity: string;
+            unit: components["schemas"]["Unit"];
+            lotNumber: string | null;
+            /** Format: date */
+            bestBefore: string | null;
+        };
+        /** @enum {string} */
+        ShipmentMode: "truck" | "ship";
+        ShipmentSummary: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            mode: components["schemas"]["ShipmentMode"];
+            carrierRef: string | null;
+        };
+        ShippingDocument: {
+            /** Format: uuid */
+            id: string;
+            fileName: string;
+            mimeType: string;
+            sizeBytes: number;
+            /** Format: uuid */
+            orderId: string;
+            kind: components["schemas"]["DocumentKind"];
+            title: string;
+            lotNumber: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            withdrawnAt: string | null;
+        };
         /** @enum {string} */
         SourceType: "tech_file" | "shipping_doc";
         TechFile: {
@@ -1088,6 +1509,28 @@ export interface components {
             access: string;
             refresh: string;
         };
+        Tracking: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            mode: components["schemas"]["ShipmentMode"];
+            carrierRef: string | null;
+            /** Format: uuid */
+            orderId: string;
+            destination: components["schemas"]["Destination"];
+            /** Format: date */
+            eta: string | null;
+            orderNumber: string;
+            /** Format: date */
+            orderEta: string | null;
+            /** Format: double */
+            lat: number | null;
+            /** Format: double */
+            lng: number | null;
+            /** Format: date-time */
+            positionAt: string | null;
+            trail: components["schemas"]["Position"][];
+        };
         TypingClientFrameRequest: {
             /**
              * Format: uuid
@@ -1097,6 +1540,8 @@ export interface components {
             /** @constant */
             type: "typing";
         };
+        /** @enum {string} */
+        Unit: "kg" | "t" | "bag" | "drum";
         UploadRequest: {
             /** Format: binary */
             file: Blob;
@@ -2561,6 +3006,365 @@ export interface operations {
             };
         };
     };
+    orders_list: {
+        parameters: {
+            query?: {
+                companyId?: string;
+                cursor?: string;
+                from?: string;
+                q?: string;
+                status?: ("received" | "confirmed" | "in_production" | "shipped" | "in_transit" | "delivered" | "cancelled")[];
+                to?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedOrderSummaryList"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    orders_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewOrderRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrderDetail"];
+                };
+            };
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrderDetail"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    orders_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                order_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrderDetail"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    orders_documents_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                order_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["NewDocumentRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ShippingDocument"];
+                };
+            };
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ShippingDocument"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    orders_documents_destroy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                document_id: string;
+                order_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    orders_eta_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                order_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OrderEtaChangeRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrderDetail"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    orders_shipments_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                order_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewShipmentRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Shipment"];
+                };
+            };
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Shipment"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    orders_status_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                order_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OrderStatusChangeRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrderDetail"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
     products_list: {
         parameters: {
             query?: {
@@ -2663,6 +3467,208 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ProductFacets"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    shipments_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                shipment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Tracking"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    shipments_destroy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                shipment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    shipments_partial_update: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                shipment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PatchedShipmentCorrectionRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Shipment"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    shipments_delivery_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                shipment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Shipment"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    shipments_positions_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                shipment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PositionRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Position"];
                 };
             };
             /** @description The request failed. `message` is fit to show to a user. */
