@@ -16,6 +16,8 @@ TASK_INTERVAL_SECONDS = {
     "apps.notifications.tasks.deliver_notifications": 5,
     "apps.notifications.tasks.mail_unacknowledged_notifications": 5,
     "apps.accounts.tasks.send_password_mails": 30,
+    "apps.imports.tasks.run_pending_import_jobs": 30,
+    "apps.imports.tasks.purge_old_import_jobs": HOUR_SECONDS,
     "apps.accounts.tasks.purge_expired_credentials": HOUR_SECONDS,
     "apps.notifications.tasks.purge_old_notifications": HOUR_SECONDS,
     "apps.attachments.tasks.purge_unused_attachments": HOUR_SECONDS,

@@ -1,0 +1,13 @@
+"""Keeps CSV text from being evaluated by a spreadsheet, in a way that the import reverses."""
+
+import re
+
+FORMULA_PATTERN = re.compile(r"'*\s*[=+\-@\uff1d\uff0b\uff0d\uff20]")
+
+
+def escape_formula(text: str) -> str:
+    return f"'{text}" if FORMULA_PATTERN.match(text) else text
+
+
+def unescape_formula(text: str) -> str:
+    return text[1:] if text.startswith("'") and FORMULA_PATTERN.match(text) else text
