@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.dashboard import views
+
+urlpatterns = [
+    path("dashboard", views.DashboardView.as_view()),
+    path("calendar", views.CalendarView.as_view()),
+]

@@ -27,7 +27,7 @@ def test_only_catalogue_tables_are_accessible_without_policy():
         cursor.execute(ACCESSIBLE_TABLES_WITHOUT_POLICY, [RESTRICTED_ROLE])
         table_names = [name for (name,) in cursor.fetchall()]
 
-    assert sorted(table_names) == ["catalog_product", "catalog_techfile"]
+    assert sorted(table_names) == ["catalog_catalogrevision", "catalog_product", "catalog_techfile"]
 
 
 def test_unfiltered_query_returns_only_own_companys_orders(sign_in_id, company):
