@@ -252,6 +252,47 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /calendar:
+    get:
+      operationId: calendar_retrieve
+      description: The period's deliveries, and each meeting that falls in it in some
+        time zone.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - calendar
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Calendar'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /chat:
     get:
       operationId: chat_retrieve
@@ -312,6 +353,43 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ConversationList'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dashboard:
+    get:
+      operationId: dashboard_retrieve
+      description: Runs in a transaction whose row policies are those of the access
+        token's user.
+      parameters:
+      - in: query
+        name: utcOffsetMinutes
+        schema:
+          type: integer
+          maximum: 840
+          minimum: -720
+          default: 0
+        description: The phone's offset from UTC, which decides the date of today.
+      tags:
+      - dashboard
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
           description: ''
         4XX:
           description: The request failed. `message` is fit to show to a user.
@@ -1969,6 +2047,19 @@ components:
       - id
       - name
       - role
+    Calendar:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarEvent'
+      required:
+      - results
+    CalendarEvent:
+      oneOf:
+      - $ref: '#/components/schemas/MeetingEvent'
+      - $ref: '#/components/schemas/DeliveryEvent'
     ChangeFrame:
       type: object
       properties:
@@ -2310,6 +2401,32 @@ components:
       - mimeType
       - sizeBytes
       - version
+    Dashboard:
+      type: object
+      properties:
+        openOrderCount:
+          type: integer
+        inTransitCount:
+          type: integer
+        openInquiryCount:
+          type: integer
+        unreadChatCount:
+          type: integer
+        upcomingEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarEvent'
+        latestChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderEvent'
+      required:
+      - inTransitCount
+      - latestChanges
+      - openInquiryCount
+      - openOrderCount
+      - unreadChatCount
+      - upcomingEvents
     DeletionRequest:
       type: object
       properties:
@@ -2322,6 +2439,49 @@ components:
       required:
       - createdAt
       - id
+    DeliveryEvent:
+      type: object
+      properties:
+        type:
+          type: string
+          const: delivery
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+          description: The shipment's id, or else the order's.
+        date:
+          type: string
+          format: date
+        deliveredAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+        orderNumber:
+          type: string
+        companyName:
+          type: string
+        destination:
+          type: string
+        firstProductName:
+          type: string
+        lineCount:
+          type: integer
+      required:
+      - companyName
+      - date
+      - deliveredAt
+      - destination
+      - firstProductName
+      - id
+      - lineCount
+      - orderId
+      - orderNumber
+      - type
     Destination:
       type: object
       properties:
@@ -2928,6 +3088,45 @@ components:
       - location
       - startAt
       - title
+    MeetingEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        company:
+          $ref: '#/components/schemas/CompanySummary'
+        title:
+          type: string
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        location:
+          type: string
+        cancelledAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        createdBy:
+          $ref: '#/components/schemas/Author'
+        type:
+          type: string
+          const: meeting
+          readOnly: true
+      required:
+      - cancelledAt
+      - company
+      - createdBy
+      - endAt
+      - id
+      - location
+      - startAt
+      - title
+      - type
     Message:
       type: object
       properties:

@@ -121,6 +121,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/calendar": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description The period's deliveries, and each meeting that falls in it in some time zone. */
+        get: operations["calendar_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/chat": {
         parameters: {
             query?: never;
@@ -147,6 +164,23 @@ export interface paths {
         };
         /** @description One per visible company, newest message first, all on one page. */
         get: operations["conversations_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dashboard": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Runs in a transaction whose row policies are those of the access token's user. */
+        get: operations["dashboard_retrieve"];
         put?: never;
         post?: never;
         delete?: never;
@@ -716,6 +750,10 @@ export interface components {
             name: string;
             role: components["schemas"]["Role"];
         };
+        Calendar: {
+            results: components["schemas"]["CalendarEvent"][];
+        };
+        CalendarEvent: components["schemas"]["MeetingEvent"] | components["schemas"]["DeliveryEvent"];
         ChangeFrame: {
             /** @constant */
             readonly type: "change";
@@ -848,11 +886,39 @@ export interface components {
             sizeBytes: number;
             readonly version: number;
         };
+        Dashboard: {
+            openOrderCount: number;
+            inTransitCount: number;
+            openInquiryCount: number;
+            unreadChatCount: number;
+            upcomingEvents: components["schemas"]["CalendarEvent"][];
+            latestChanges: components["schemas"]["OrderEvent"][];
+        };
         DeletionRequest: {
             /** Format: uuid */
             id: string;
             /** Format: date-time */
             createdAt: string;
+        };
+        DeliveryEvent: {
+            /** @constant */
+            readonly type: "delivery";
+            /**
+             * Format: uuid
+             * @description The shipment's id, or else the order's.
+             */
+            id: string;
+            /** Format: date */
+            date: string;
+            /** Format: date-time */
+            deliveredAt: string | null;
+            /** Format: uuid */
+            orderId: string;
+            orderNumber: string;
+            companyName: string;
+            destination: string;
+            firstProductName: string;
+            lineCount: number;
         };
         Destination: {
             name: string | null;
@@ -1082,6 +1148,22 @@ export interface components {
             createdBy: components["schemas"]["Author"];
             /** @description The meeting as an iCalendar file. */
             readonly ics: string;
+        };
+        MeetingEvent: {
+            /** Format: uuid */
+            id: string;
+            company: components["schemas"]["CompanySummary"];
+            title: string;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            location: string;
+            /** Format: date-time */
+            cancelledAt: string | null;
+            createdBy: components["schemas"]["Author"];
+            /** @constant */
+            readonly type: "meeting";
         };
         Message: {
             /** Format: uuid */
@@ -1878,6 +1960,46 @@ export interface operations {
             };
         };
     };
+    calendar_retrieve: {
+        parameters: {
+            query: {
+                from: string;
+                to: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Calendar"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
     chat_retrieve: {
         parameters: {
             query?: {
@@ -1936,6 +2058,46 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ConversationList"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    dashboard_retrieve: {
+        parameters: {
+            query?: {
+                /** @description The phone's offset from UTC, which decides the date of today. */
+                utcOffsetMinutes?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Dashboard"];
                 };
             };
             /** @description The request failed. `message` is fit to show to a user. */
