@@ -7,8 +7,7 @@ const LAYERS = [
   ['context'],
   ['services', 'stores'],
   ['adapters'],
-  ['i18n', 'locales'],
-  ['types', 'constants', 'utils', 'assets'],
+  ['types', 'constants', 'utils', 'assets', 'i18n', 'locales'],
 ];
 const TEST_FILE = '\\.test\\.tsx?$';
 
@@ -27,11 +26,12 @@ const rules = [
   {
     name: 'components-take-props-only',
     from: { path: '^src/components/' },
-    to: { path: matchDirectories(LAYERS.slice(0, -2).flat()) },
+    to: { path: matchDirectories(LAYERS.slice(0, -1).flat()) },
   },
   {
     name: 'no-components-below-hooks',
-    from: { path: matchDirectories(LAYERS.slice(4).flat()) },
+    comment: 'The map and the date picker are adapters that render.',
+    from: { path: matchDirectories(LAYERS.slice(4).flat()), pathNot: '^src/adapters/native/' },
     to: { path: '^src/components/' },
   },
   {
