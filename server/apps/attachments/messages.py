@@ -90,7 +90,7 @@ class MessageSerializer(Serializer):
     at = serializers.DateTimeField()
 
 
-def select_message_rows(messages: QuerySet[Any]) -> QuerySet[Any, MessageRow]:
+def select_message_rows(messages: QuerySet[Message]) -> QuerySet[Any, Any]:
     """Return rows that MessageSerializer accepts after `load_attachments`."""
     # Row security hides an author who has moved to another company, so a join would drop rows.
     author_summary = Coalesce(
@@ -114,7 +114,7 @@ def load_attachments(message_rows: Iterable[MessageRow]) -> list[MessageRow]:
     ]
 
 
-def load_messages(messages: QuerySet[Any]) -> list[MessageRow]:
+def load_messages(messages: QuerySet[Message]) -> list[MessageRow]:
     return load_attachments(select_message_rows(messages))
 
 

@@ -59,9 +59,10 @@ def list_unread_counts(*, user: User) -> QuerySet[Any, Any]:
     ).exclude(author=user)
     # Func, unlike Count, adds no GROUP BY, so the subquery returns one number.
     row_count = Func("sequence_number", function="COUNT", output_field=IntegerField())
-    return list_conversation_states(user=user).annotate(
+    conversations: QuerySet[Any, Any] = list_conversation_states(user=user).annotate(
         unread_count=unread_messages.values(row_count=row_count)
     )
+    return conversations
 
 
 def count_unread_messages(*, user: User) -> int:
@@ -82,7 +83,7 @@ def list_conversations(*, user: User) -> list[ConversationRow]:
         last_message_id=last_message.values("id"),
     )
     row_by_company_id = {row["company_id"]: {**row, "last_message": None} for row in conversations}
-    message_ids = [row["last_message_id"] for row in row_by_company_id.values()]
+    message_ids = [row["last_message_id"] for row in conversations if row["last_message_id"]]
     messages = load_messages(ChatMessage.objects.filter(id__in=message_ids).order_by("-at"))
     active_rows = [
         {**row_by_company_id.pop(message["company_id"]), "last_message": message}

@@ -1,15 +1,17 @@
 from uuid import uuid4
 
+from rest_framework_simplejwt.tokens import AccessToken
+
 from apps.accounts.scope import user_scope
 from apps.accounts.services.sign_ins import create_sign_in
+from apps.accounts.tokens import decode_token
 from apps.chat.services import mark_read, send_message
 from tests.support.database import restricted_connection
 
 
 def call_as_user(function, user, **values):
     """Call a service or selector as a socket does: in the scope of one of the user's sign-ins."""
-    create_sign_in(user=user)
-    sign_in_id = user.sign_ins.first().id
+    sign_in_id = decode_token(AccessToken, create_sign_in(user=user).access).sign_in_id
     with restricted_connection(), user_scope(sign_in_id) as scoped_user:
         return function(user=scoped_user, **values)
 
