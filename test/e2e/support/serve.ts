@@ -18,14 +18,13 @@ import {
   APP_URL,
   CONTROL_PORT,
   EXPORT_DIRECTORY,
-  PORT_BASE,
   STATE_DIRECTORY,
 } from './environment';
 
 function createServerEnvironment() {
   const developmentEnvironment = readServerEnvironment();
   const databaseUrl = new URL(developmentEnvironment.DATABASE_URL);
-  databaseUrl.pathname += `_e2e_${PORT_BASE}`;
+  databaseUrl.pathname += `_e2e_${APP_PORT}`;
   return {
     ...developmentEnvironment,
     DJANGO_SETTINGS_MODULE: 'e2e_settings',
