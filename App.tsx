@@ -12,6 +12,7 @@ import { DialogHost } from './src/components/DialogHost';
 import { ToastHost } from './src/components/ToastHost';
 import { fontAssets } from './src/constants/fontAssets';
 import { ServicesProvider } from './src/context/ServicesContext';
+import { useDownloadSync } from './src/hooks/downloads';
 import { useMe } from './src/hooks/me';
 import { useSignedInEffect } from './src/hooks/session';
 import { notificationRouter } from './src/navigation/notificationRouter';
@@ -29,6 +30,7 @@ function startRoutedPush(services: Services): () => void {
 /** Keeps the user and their data current. */
 function UserSync(): null {
   useMe();
+  useDownloadSync();
   useSignedInEffect(startRoutedPush);
   return null;
 }

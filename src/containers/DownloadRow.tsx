@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+
+import { FileRow } from '../components/FileRow';
+import type { IconButtonProps } from '../components/IconButton';
+import { Text } from '../components/Text';
+import { useIsOnline } from '../hooks/connectivity';
+import { useDownloadProgress, useLocalCopy } from '../hooks/downloads';
+import { t } from '../i18n';
+import type { Schemas } from '../types/api';
+import { formatFileSize } from '../utils/format';
+import { useFileActions } from './useFileActions';
+
+interface DownloadableFile {
+  id: string;
+  title: string;
+  fileName: string;
+  mimeType: string;
+  sizeBytes: number;
+  /** Absent on a shipping document, which cannot be replaced. */
+  version?: number;
+}
+
+interface DownloadRowProps {
+  sourceType: Schemas['SourceType'];
+  /** A technical file or a shipping document that is not withdrawn. */
+  file: DownloadableFile;
+  title?: string;
+  /** The file's size by default. */
+  subtitle?: string;
+  /** Replaces the default row action, which opens or downloads the file. */
+  onPress?: () => void;
+  /** Replaces Share, which the system's viewer also offers. */
+  extraAction?: IconButtonProps;
+  /** The history row that this row shows. Its download is "Download again". */
+  downloadId?: string;
+}
+
+/** A file with its download, cancel, open and share actions. */
+export function DownloadRow({
+  sourceType,
+  file,
+  title = file.title,
+  subtitle,
+  onPress,
+  extraAction,
+  downloadId,
+}: DownloadRowProps): ReactElement {
+  const { id: sourceId, version = 1 } = file;
+  const isOnline = useIsOnline();
+  const localCopy = useLocalCopy(sourceId);
+  const progress = useDownloadProgress(sourceId);
+  const actions = useFileActions({ ...file, sourceType, sourceId, version, downloadId });
+  const isIdle = progress === undefined;
+  const isOutdated = !!localCopy && localCopy.version < version;
+  const isSaved = !!localCopy && !isOutdated;
+  const labelValues = { title: file.title };
+
+  function getAction(): IconButtonProps {
+    if (!isIdle) {
+      const accessibilityLabel = t('downloads.labels.cancel', labelValues);
+      return { icon: 'close', accessibilityLabel, onPress: actions.cancel };
+    }
+    if (isSaved) {
+      const accessibilityLabel = t('downloads.labels.open', labelValues);
+      return { icon: 'checkmark', color: 'success', accessibilityLabel, onPress: actions.open };
+    }
+    const accessibilityLabel = t('downloads.labels.download', labelValues);
+    const isDimmed = !isOnline;
+    return { icon: 'download-outline', accessibilityLabel, isDimmed, onPress: actions.download };
+  }
+
+  const shareAction: IconButtonProps = {
+    icon: 'share-outline',
+    accessibilityLabel: t('downloads.labels.share', labelValues),
+    onPress: actions.share,
+  };
+
+  return (
+    <FileRow
+      title={title}
+      subtitle={subtitle ?? formatFileSize(file.sizeBytes)}
+      fileName={file.fileName}
+      progress={progress}
+      onPress={isIdle ? (onPress ?? actions.open) : undefined}
+      action={getAction()}
+      secondaryAction={extraAction ?? (isIdle && isSaved && !onPress ? shareAction : undefined)}
+    >
+      {isIdle && isSaved && (
+        <Text variant="caption" color="success">
+          {t('downloads.saved')}
+        </Text>
+      )}
+      {isIdle && isOutdated && (
+        <Text variant="captionStrong" tone="orange">
+          {t('downloads.newerVersion')}
+        </Text>
+      )}
+      {isIdle && !localCopy && !!downloadId && (
+        <Text variant="captionStrong" color="accent">
+          {t('downloads.actions.downloadAgain')}
+        </Text>
+      )}
+    </FileRow>
+  );
+}
