@@ -33,9 +33,6 @@ def list_bookmarked_products(*, user: User) -> QuerySet[Any, Any]:
     bookmarks = Bookmark.objects.filter(user=user)
     # A subquery, because the cursor's filter would add a second join to the bookmarks.
     bookmarked_at = Subquery(bookmarks.filter(product=OuterRef("id")).values("created_at"))
-    return (
-        annotate_products(user=user)
-        .filter(id__in=bookmarks.values("product_id"))
-        .values(*CARD_FIELDS, bookmarked_at=bookmarked_at)
-        .order_by("-bookmarked_at", "-id")
-    )
+    products = annotate_products(user=user).filter(id__in=bookmarks.values("product_id"))
+    rows: QuerySet[Any, Any] = products.values(*CARD_FIELDS, bookmarked_at=bookmarked_at)
+    return rows.order_by("-bookmarked_at", "-id")
