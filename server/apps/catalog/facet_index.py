@@ -12,7 +12,8 @@ from uuid import UUID
 
 from pyroaring import BitMap
 
-from apps.catalog.models import IS_LISTED, CatalogRevision, Product
+from apps.catalog.models import IS_LISTED, Product
+from apps.catalog.selectors import get_revision_token
 
 
 class Facet(NamedTuple):
@@ -59,4 +60,4 @@ build_lock = Lock()
 def get_facet_index() -> FacetIndex:
     """Return the current index. After a product write, one thread rebuilds it and others wait."""
     with build_lock:
-        return build_facet_index(CatalogRevision.objects.values_list("token", flat=True).first())
+        return build_facet_index(get_revision_token())

@@ -40,7 +40,10 @@ def build_sort_key(value: str) -> str:
 
 
 def get_selections(product_filter: ProductFilter) -> dict[Facet, Sequence[str]]:
-    selections = {INDUSTRY: product_filter.industries, APPLICATION: product_filter.applications}
+    selections: dict[Facet, Sequence[str]] = {
+        INDUSTRY: product_filter.industries,
+        APPLICATION: product_filter.applications,
+    }
     for name, values in product_filter.values_by_characteristic.items():
         selections[Facet("characteristics", name)] = values
     return {facet: values for facet, values in selections.items() if values}

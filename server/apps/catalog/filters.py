@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from dataclasses import dataclass
 
 from apps.common.search import normalize_search_text
@@ -9,10 +8,10 @@ class ProductFilter:
     """Values of one facet combine with OR; facets and the words of `query` combine with AND."""
 
     query: str = ""
-    industries: Sequence[str] = ()
-    applications: Sequence[str] = ()
+    industries: tuple[str, ...] = ()
+    applications: tuple[str, ...] = ()
     # Each is `Name:Value`, and each name is a facet of its own.
-    characteristics: Sequence[str] = ()
+    characteristics: tuple[str, ...] = ()
 
     @property
     def words(self) -> list[str]:

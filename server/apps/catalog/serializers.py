@@ -40,7 +40,7 @@ class ProductFilterSerializer(Serializer):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         """Drop blank values, so that `industry=` means no filter."""
         return {
-            name: list(filter(None, value)) if isinstance(value, list) else value
+            name: tuple(filter(None, value)) if isinstance(value, list) else value
             for name, value in attrs.items()
         }
 

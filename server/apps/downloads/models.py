@@ -32,6 +32,9 @@ class DownloadRecord(UuidModel):
     local_uri = models.TextField(blank=True)
     downloaded_at = models.DateTimeField(default=timezone.now)
 
+    # Annotated by selectors.list_downloads.
+    is_withdrawn: bool
+
     class Meta:
         constraints = [
             models.UniqueConstraint(name="download_client_id_unique", fields=["user", "client_id"])
@@ -40,9 +43,7 @@ class DownloadRecord(UuidModel):
 
     @property
     def current_file(self) -> TechFile | ShippingDocument | None:
-        """None when the source was withdrawn or deleted, or is hidden from the user."""
-        document = self.shipping_document
-        return document if document and not document.withdrawn_at else self.tech_file
+        return None if self.is_withdrawn else self.tech_file or self.shipping_document
 
     @property
     def has_newer_version(self) -> bool:

@@ -13,10 +13,11 @@ def list_downloads(*, user: User) -> QuerySet[DownloadRecord]:
         shipping_document__withdrawn_at__isnull=True,
         shipping_document__order__company_id__in=user.visible_company_ids,
     )
+    is_withdrawn = Case(When(is_available, then=False), default=True)
     return (
         DownloadRecord.objects.filter(user=user)
         .select_related("tech_file", "shipping_document")
-        .annotate(is_withdrawn=Case(When(is_available, then=False), default=True))
+        .annotate(is_withdrawn=is_withdrawn)  # type: ignore[no-redef]
         .order_by("-downloaded_at", "-id")
     )
 

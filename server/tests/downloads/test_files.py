@@ -11,7 +11,7 @@ from apps.attachments.services import create_attachment
 from apps.common.limits import MEBIBYTE
 from tests.attachments.factories import PDF_CONTENT, AttachmentFactory
 from tests.catalog.factories import TechFileFactory
-from tests.downloads.factories import ShippingDocumentFactory
+from tests.orders.factories import ShippingDocumentFactory
 from tests.support.files import build_image_content, build_upload
 
 

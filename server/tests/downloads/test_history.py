@@ -9,7 +9,7 @@ from apps.orders.models import ShippingDocument
 from tests.accounts.factories import CompanyFactory, CustomerFactory
 from tests.attachments.factories import PDF_CONTENT
 from tests.catalog.factories import TechFileFactory
-from tests.downloads.factories import ShippingDocumentFactory
+from tests.orders.factories import ShippingDocumentFactory
 from tests.support.api import ApiClient
 from tests.support.concurrency import run_concurrently
 from tests.support.files import build_upload

@@ -1,6 +1,5 @@
 from django.utils import timezone
 
-from apps.downloads.services import record_download
 from tests.access.matrix import (
     AccessCase,
     ApiRequest,
@@ -10,7 +9,8 @@ from tests.access.matrix import (
 )
 from tests.attachments.factories import AttachmentFactory
 from tests.catalog.factories import TechFileFactory
-from tests.downloads.factories import ShippingDocumentFactory
+from tests.orders.factories import ShippingDocumentFactory
+from tests.support.api import ApiClient
 
 FILE_OPERATION = "GET /files/{kind}/{file_id}"
 OWNER_ONLY = expect_statuses(customer=200, other_customer=404, manager=404, other_manager=404)
@@ -28,10 +28,9 @@ def build_sent_attachment_request(tenant):
 
 
 def build_update_request(tenant):
-    download, _ = record_download(
-        user=tenant.customer, source_type="tech_file", source_id=TechFileFactory().id
-    )
-    return ApiRequest(f"/downloads/{download.id}", {})
+    body = {"sourceType": "tech_file", "sourceId": TechFileFactory().id}
+    download = ApiClient(tenant.customer).post("/downloads", body).json()
+    return ApiRequest(f"/downloads/{download['id']}", {})
 
 
 CASES = [
