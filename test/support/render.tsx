@@ -1,5 +1,4 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure, renderAsync, renderHookAsync } from '@testing-library/react-native';
 import type { ComponentType, ReactNode } from 'react';
@@ -7,14 +6,13 @@ import type { ComponentType, ReactNode } from 'react';
 import { DialogHost } from '../../src/components/DialogHost';
 import { ToastHost } from '../../src/components/ToastHost';
 import { ServicesProvider } from '../../src/context/ServicesContext';
+import { InstantStack } from './instantStack';
 import { createTestServices, type TestServicesOptions } from './testServices';
 
 configure({ asyncUtilTimeout: 10_000 });
 
 // A response can arrive between two steps of a test, where React requires act().
 notifyManager.setNotifyFunction((notify) => act(notify));
-
-const Stack = createStackNavigator();
 
 const PreviousScreen = () => null;
 
@@ -54,10 +52,10 @@ export async function renderScreen<Props>(
         onNavigate(destination?.name, destination?.params);
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
-        <Stack.Screen name="Previous" component={PreviousScreen} />
-        <Stack.Screen name="Subject" component={Screen as ComponentType} />
-      </Stack.Navigator>
+      <InstantStack.Navigator>
+        <InstantStack.Screen name="Previous" component={PreviousScreen} />
+        <InstantStack.Screen name="Subject" component={Screen as ComponentType} />
+      </InstantStack.Navigator>
     </NavigationContainer>,
     { wrapper: createWrapper(context) },
   );

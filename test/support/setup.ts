@@ -11,6 +11,8 @@ const [major, minor] = jest
   .version.split('.')
   .map(Number);
 Object.assign(Platform.constants.reactNativeVersion, { major, minor });
+// Animations complete at once, so that no frame updates state outside act().
+Object.assign(Platform.constants, { isDisableAnimations: true });
 
 beforeEach(async () => {
   onlineManager.setOnline(true);
