@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import date, timedelta
 from decimal import Decimal
-from typing import TypedDict
+from typing import Any, TypedDict
 from uuid import UUID, uuid4
 
 from django.db import transaction
@@ -37,17 +37,16 @@ def place_order(
     requested_date: date | None = None,
 ) -> tuple[Order, bool]:
     """Return the order and whether it is new. A repeated `client_id` returns the stored order."""
+    defaults: dict[str, Any] = {
+        "number": generate_app_number,
+        "company_id": customer.company_id,
+        "order_date": timezone.localdate(),
+        "po_number": po_number,
+        "ship_to": ship_to,
+        "requested_date": requested_date,
+    }
     order, is_created = Order.objects.get_or_create(
-        placed_by=customer,
-        client_id=client_id or uuid4().hex,
-        defaults={
-            "number": generate_app_number,
-            "company_id": customer.company_id,
-            "order_date": timezone.localdate(),
-            "po_number": po_number,
-            "ship_to": ship_to,
-            "requested_date": requested_date,
-        },
+        defaults, placed_by=customer, client_id=client_id or uuid4().hex
     )
     if not is_created:
         return order, False

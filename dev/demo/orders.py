@@ -1,5 +1,0 @@
-from dev.demo.accounts import DemoAccounts
-
-
-def create_orders(accounts: DemoAccounts) -> None:
-    pass
