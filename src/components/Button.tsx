@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, opacities, radii, sizes, spacing } from '../constants/theme';
+import { colors, radii, sizes, spacing } from '../constants/theme';
 import type { IconName } from '../types/ui';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -40,14 +40,15 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const color = FOREGROUND_COLORS[variant];
+  const isGrey = isDisabled || isDimmed;
+  const color = isGrey ? 'textSecondary' : FOREGROUND_COLORS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => void onPress()}
-      style={[styles.button, styles[variant], (isDisabled || isDimmed) && styles.dimmed, style]}
+      style={[styles.button, styles[variant], isGrey && variant !== 'text' && styles.grey, style]}
     >
       <View style={[styles.content, isBusy && styles.hidden]}>
         {icon && <Icon name={icon} size={18} color={color} />}
@@ -87,7 +88,7 @@ const styles = StyleSheet.create({
   danger: { backgroundColor: colors.danger },
   dangerSecondary: outline,
   text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
-  dimmed: { opacity: opacities.disabled },
+  grey: { backgroundColor: colors.track, borderColor: colors.track },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
