@@ -1,7 +1,18 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, FilteredRelation, Func, IntegerField, OuterRef, Q, QuerySet, Sum
+from django.db.models import (
+    Case,
+    F,
+    FilteredRelation,
+    Func,
+    IntegerField,
+    OuterRef,
+    Q,
+    QuerySet,
+    Sum,
+    When,
+)
 from django.db.models.functions import Coalesce
 
 from apps.accounts.models import Role, User
@@ -28,8 +39,10 @@ def get_role_by_member_id(*, company_id: UUID) -> dict[UUID, str]:
     return dict(list_company_members(company_ids=[company_id]).values_list("id", "role"))
 
 
-def coalesce_to_zero(*field_names: str) -> Coalesce:
-    return Coalesce(*field_names, 0, output_field=IntegerField())
+def coalesce_to_zero(*field_names: str) -> Case:
+    # Under row security, PostgreSQL uses CASE as an index condition, but not COALESCE.
+    cases = [When(Q((f"{name}__isnull", False)), then=name) for name in field_names]
+    return Case(*cases, default=0, output_field=IntegerField())
 
 
 def list_conversation_states(*, user: User) -> QuerySet[Any, Any]:

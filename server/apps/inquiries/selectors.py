@@ -2,14 +2,16 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Case, Count, F, QuerySet, When
+from django.db.models import Case, Count, F, OuterRef, QuerySet, When
 
-from apps.accounts.models import Role, User
+from apps.accounts.models import Company, Role, User
 from apps.accounts.selectors import get_company_ids
 from apps.attachments.messages import MessageRow, load_messages
+from apps.catalog.models import Product
 from apps.common.errors import get_or_not_found
 from apps.inquiries.models import Inquiry, InquiryMessage, InquiryStatus, InquiryType
 from apps.inquiries.statuses import UNCLOSED_STATUSES, can_close
+from apps.orders.models import Order
 
 InquiryRow = dict[str, Any]
 
@@ -19,11 +21,13 @@ def filter_inquiries(*, user: User, company_id: UUID | None = None) -> QuerySet[
 
 
 def select_inquiry_rows(inquiries: QuerySet[Inquiry]) -> QuerySet[Any, Any]:
+    # A subquery runs for the rows of one page; a join would run for every row before the sort.
+    product = Product.objects.filter(id=OuterRef("product_id"))
     return inquiries.annotate(
-        company_name=F("company__name"),
-        product_code=F("product__code"),
-        product_name=F("product__name"),
-        order_number=F("order__number"),
+        company_name=Company.objects.filter(id=OuterRef("company_id")).values("name"),
+        product_code=product.values("code"),
+        product_name=product.values("name"),
+        order_number=Order.objects.filter(id=OuterRef("order_id")).values("number"),
         waiting_since=Case(When(status=InquiryStatus.OPEN, then="opened_at")),
     ).values()
 

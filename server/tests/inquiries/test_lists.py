@@ -2,6 +2,7 @@ import pytest
 
 from apps.inquiries.selectors import count_open_inquiries
 from tests.accounts.factories import CompanyFactory
+from tests.catalog.factories import ProductFactory
 from tests.inquiries.factories import ClaimFactory, InquiryFactory, build_reply_body
 
 
@@ -85,3 +86,16 @@ def test_open_count_includes_answered_inquiries(customer, mixed_inquiries):
     customer.visible_company_ids = [customer.company_id]
 
     assert count_open_inquiries(user=customer) == 2
+
+
+def test_row_names_the_company_order_and_product(manager_api, company):
+    claim = ClaimFactory(company=company, product=ProductFactory())
+
+    row = manager_api.get("/inquiries").json()["results"][0]
+
+    assert {
+        "companyName": company.name,
+        "orderNumber": claim.order.number,
+        "productCode": claim.product.code,
+        "productName": claim.product.name,
+    }.items() <= row.items()
