@@ -1005,6 +1005,183 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /integration/orders:
+    get:
+      operationId: integration_orders_list
+      description: List the orders that customers placed in the app, oldest first.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: pending
+        schema:
+          type: boolean
+          default: false
+        description: Only open orders to which the ERP has not given its number.
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - received
+            - confirmed
+            - in_production
+            - shipped
+            - in_transit
+            - delivered
+            - cancelled
+            type: string
+      tags:
+      - integration
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAppOrderList'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/orders/{number}:
+    put:
+      operationId: integration_orders_update
+      description: Create or update an order with its lines and shipments. An absent
+        field is kept.
+      parameters:
+      - in: path
+        name: number
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderUpsertRequest'
+      security:
+      - apiKey: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UpsertResult'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UpsertResult'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/orders/{number}/documents:
+    post:
+      operationId: integration_orders_documents_create
+      description: Add a document. Sending it again returns the stored document with
+        200.
+      parameters:
+      - in: path
+        name: number
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewDocumentRequest'
+        required: true
+      security:
+      - apiKey: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShippingDocument'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShippingDocument'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/positions:
+    post:
+      operationId: integration_positions_create
+      description: Store the valid positions by carrier reference, and list the others.
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionBatchRequest'
+        required: true
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PositionBatchResult'
+          description: ''
+        4XX:
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The request failed. `message` is fit to show to a user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -2003,6 +2180,81 @@ components:
           maxItems: 500
       required:
       - ids
+    AppOrder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+          description: Equals `appOrderNumber` until the ERP sets its own.
+        appOrderNumber:
+          type: string
+        customerNumber:
+          type: string
+        placedByEmail:
+          type:
+          - string
+          - 'null'
+        createdAt:
+          type: string
+          format: date-time
+        orderDate:
+          type: string
+          format: date
+        requestedDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        poNumber:
+          type:
+          - string
+          - 'null'
+        shipTo:
+          type:
+          - string
+          - 'null'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/AppOrderLine'
+      required:
+      - appOrderNumber
+      - createdAt
+      - customerNumber
+      - id
+      - lines
+      - number
+      - orderDate
+      - placedByEmail
+      - poNumber
+      - requestedDate
+      - shipTo
+      - status
+    AppOrderLine:
+      type: object
+      properties:
+        lineNumber:
+          type: integer
+        productCode:
+          type: string
+        productName:
+          type: string
+        quantity:
+          type: string
+          description: A plain decimal, such as `12.500`.
+        unit:
+          $ref: '#/components/schemas/Unit'
+      required:
+      - lineNumber
+      - productCode
+      - productName
+      - quantity
+      - unit
     Attachment:
       type: object
       properties:
@@ -2060,6 +2312,27 @@ components:
       oneOf:
       - $ref: '#/components/schemas/MeetingEvent'
       - $ref: '#/components/schemas/DeliveryEvent'
+    CarrierPositionRequest:
+      type: object
+      properties:
+        carrierRef:
+          type: string
+          minLength: 1
+          maxLength: 60
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - carrierRef
+      - lat
+      - lng
     ChangeFrame:
       type: object
       properties:
@@ -2380,6 +2653,18 @@ components:
       - counterpartReadSequenceNumber
       - lastSequenceNumber
       - readSequenceNumber
+    CoordinatesRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+      required:
+      - lat
+      - lng
     CurrentFile:
       type: object
       properties:
@@ -3647,6 +3932,24 @@ components:
       - quantity
       - shippedQuantity
       - unit
+    OrderLineUpsertRequest:
+      type: object
+      properties:
+        lineNumber:
+          type: integer
+          maximum: 999999999
+          minimum: 1
+        quantity:
+          type: string
+          description: A plain decimal, such as `12.500`.
+        productCode:
+          type: string
+          minLength: 1
+          maxLength: 40
+        unit:
+          $ref: '#/components/schemas/Unit'
+      required:
+      - lineNumber
     OrderStatus:
       enum:
       - received
@@ -3727,6 +4030,62 @@ components:
       - orderDate
       - poNumber
       - status
+    OrderUpsertRequest:
+      type: object
+      properties:
+        customerNumber:
+          type: string
+          minLength: 1
+          maxLength: 40
+        appOrderNumber:
+          type:
+          - string
+          - 'null'
+          maxLength: 40
+        poNumber:
+          type:
+          - string
+          - 'null'
+          maxLength: 60
+        orderDate:
+          type: string
+          format: date
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        eta:
+          type:
+          - string
+          - 'null'
+          format: date
+        shipTo:
+          type:
+          - string
+          - 'null'
+          maxLength: 300
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLineUpsertRequest'
+          maxItems: 200
+        shipments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShipmentUpsertRequest'
+          maxItems: 200
+    PaginatedAppOrderList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AppOrder'
+        nextCursor:
+          type:
+          - string
+          - 'null'
     PaginatedDeletionRequestList:
       type: object
       required:
@@ -3915,6 +4274,28 @@ components:
       - at
       - lat
       - lng
+    PositionBatchRequest:
+      type: object
+      properties:
+        positions:
+          type: array
+          items:
+            $ref: '#/components/schemas/CarrierPositionRequest'
+          maxItems: 1000
+      required:
+      - positions
+    PositionBatchResult:
+      type: object
+      properties:
+        acceptedCount:
+          type: integer
+        refused:
+          type: array
+          items:
+            $ref: '#/components/schemas/RefusedPosition'
+      required:
+      - acceptedCount
+      - refused
     PositionRequest:
       type: object
       properties:
@@ -4098,6 +4479,20 @@ components:
           maxLength: 2048
       required:
       - refresh
+    RefusedPosition:
+      type: object
+      properties:
+        index:
+          type: integer
+        code:
+          type: string
+          description: '`validation_error` or `no_matching_shipment`.'
+        message:
+          type: string
+      required:
+      - code
+      - index
+      - message
     Resource:
       enum:
       - order
@@ -4191,6 +4586,28 @@ components:
       - productName
       - quantity
       - unit
+    ShipmentLineUpsertRequest:
+      type: object
+      properties:
+        lineNumber:
+          type: integer
+          maximum: 999999999
+          minimum: 1
+        quantity:
+          type: string
+          description: A plain decimal, such as `12.500`.
+        lotNumber:
+          type:
+          - string
+          - 'null'
+          maxLength: 60
+        bestBefore:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - lineNumber
     ShipmentMode:
       enum:
       - truck
@@ -4215,6 +4632,44 @@ components:
       - id
       - mode
       - number
+    ShipmentUpsertRequest:
+      type: object
+      properties:
+        shipmentNumber:
+          type: string
+          minLength: 1
+          maxLength: 60
+        mode:
+          $ref: '#/components/schemas/ShipmentMode'
+        carrierRef:
+          type:
+          - string
+          - 'null'
+          maxLength: 60
+        destination:
+          type:
+          - string
+          - 'null'
+          maxLength: 300
+        destinationCoordinates:
+          $ref: '#/components/schemas/CoordinatesRequest'
+        eta:
+          type:
+          - string
+          - 'null'
+          format: date
+        deliveredAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShipmentLineUpsertRequest'
+          maxItems: 200
+      required:
+      - shipmentNumber
     ShippingDocument:
       type: object
       properties:
@@ -4401,6 +4856,48 @@ components:
           description: Replaces the part's file name, which phones send percent-encoded.
       required:
       - file
+    UpsertResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        eta:
+          type:
+          - string
+          - 'null'
+          format: date
+        isCreated:
+          type: boolean
+        isChanged:
+          type: boolean
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/UpsertWarning'
+          description: The values that were skipped.
+      required:
+      - eta
+      - id
+      - isChanged
+      - isCreated
+      - number
+      - status
+      - warnings
+    UpsertWarning:
+      type: object
+      properties:
+        field:
+          type: string
+        message:
+          type: string
+      required:
+      - field
+      - message
     WithdrawnDownloads:
       type: object
       properties:
@@ -4415,3 +4912,7 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    apiKey:
+      type: http
+      scheme: bearer
+      description: A key from the web portal.

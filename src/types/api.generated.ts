@@ -414,6 +414,74 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/integration/orders": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description List the orders that customers placed in the app, oldest first. */
+        get: operations["integration_orders_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/integration/orders/{number}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** @description Create or update an order with its lines and shipments. An absent field is kept. */
+        put: operations["integration_orders_update"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/integration/orders/{number}/documents": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Add a document. Sending it again returns the stored document with 200. */
+        post: operations["integration_orders_documents_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/integration/positions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Store the valid positions by carrier reference, and list the others. */
+        post: operations["integration_positions_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/me": {
         parameters: {
             query?: never;
@@ -734,6 +802,33 @@ export interface components {
         AcknowledgementRequest: {
             ids: string[];
         };
+        AppOrder: {
+            /** Format: uuid */
+            id: string;
+            /** @description Equals `appOrderNumber` until the ERP sets its own. */
+            number: string;
+            appOrderNumber: string;
+            customerNumber: string;
+            placedByEmail: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date */
+            orderDate: string;
+            /** Format: date */
+            requestedDate: string | null;
+            status: components["schemas"]["OrderStatus"];
+            poNumber: string | null;
+            shipTo: string | null;
+            lines: components["schemas"]["AppOrderLine"][];
+        };
+        AppOrderLine: {
+            lineNumber: number;
+            productCode: string;
+            productName: string;
+            /** @description A plain decimal, such as `12.500`. */
+            quantity: string;
+            unit: components["schemas"]["Unit"];
+        };
         Attachment: {
             /** Format: uuid */
             id: string;
@@ -754,6 +849,15 @@ export interface components {
             results: components["schemas"]["CalendarEvent"][];
         };
         CalendarEvent: components["schemas"]["MeetingEvent"] | components["schemas"]["DeliveryEvent"];
+        CarrierPositionRequest: {
+            carrierRef: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            /** Format: date-time */
+            at: string;
+        };
         ChangeFrame: {
             /** @constant */
             readonly type: "change";
@@ -877,6 +981,12 @@ export interface components {
             readSequenceNumber: number;
             /** @description How far anyone of the other role has read. */
             counterpartReadSequenceNumber: number;
+        };
+        CoordinatesRequest: {
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
         };
         CurrentFile: {
             /** Format: uuid */
@@ -1347,6 +1457,13 @@ export interface components {
             /** @description A plain decimal, such as `12.500`. */
             shippedQuantity: string | null;
         };
+        OrderLineUpsertRequest: {
+            lineNumber: number;
+            /** @description A plain decimal, such as `12.500`. */
+            quantity?: string;
+            productCode?: string;
+            unit?: components["schemas"]["Unit"];
+        };
         /** @enum {string} */
         OrderStatus: "received" | "confirmed" | "in_production" | "shipped" | "in_transit" | "delivered" | "cancelled";
         OrderStatusChangeRequest: {
@@ -1375,6 +1492,23 @@ export interface components {
             poNumber: string | null;
             firstProductName: string | null;
             lineCount: number;
+        };
+        OrderUpsertRequest: {
+            customerNumber?: string;
+            appOrderNumber?: string | null;
+            poNumber?: string | null;
+            /** Format: date */
+            orderDate?: string;
+            status?: components["schemas"]["OrderStatus"];
+            /** Format: date */
+            eta?: string | null;
+            shipTo?: string | null;
+            lines?: components["schemas"]["OrderLineUpsertRequest"][];
+            shipments?: components["schemas"]["ShipmentUpsertRequest"][];
+        };
+        PaginatedAppOrderList: {
+            results: components["schemas"]["AppOrder"][];
+            nextCursor: string | null;
         };
         PaginatedDeletionRequestList: {
             results: components["schemas"]["DeletionRequest"][];
@@ -1444,6 +1578,13 @@ export interface components {
             /** Format: date-time */
             at: string;
         };
+        PositionBatchRequest: {
+            positions: components["schemas"]["CarrierPositionRequest"][];
+        };
+        PositionBatchResult: {
+            acceptedCount: number;
+            refused: components["schemas"]["RefusedPosition"][];
+        };
         PositionRequest: {
             /** Format: double */
             lat: number;
@@ -1512,6 +1653,12 @@ export interface components {
         RefreshRequest: {
             refresh: string;
         };
+        RefusedPosition: {
+            index: number;
+            /** @description `validation_error` or `no_matching_shipment`. */
+            code: string;
+            message: string;
+        };
         /** @enum {string} */
         Resource: "order" | "inquiry" | "chat" | "meeting" | "account";
         /** @enum {string} */
@@ -1545,6 +1692,14 @@ export interface components {
             /** Format: date */
             bestBefore: string | null;
         };
+        ShipmentLineUpsertRequest: {
+            lineNumber: number;
+            /** @description A plain decimal, such as `12.500`. */
+            quantity?: string;
+            lotNumber?: string | null;
+            /** Format: date */
+            bestBefore?: string | null;
+        };
         /** @enum {string} */
         ShipmentMode: "truck" | "ship";
         ShipmentSummary: {
@@ -1553,6 +1708,18 @@ export interface components {
             number: string;
             mode: components["schemas"]["ShipmentMode"];
             carrierRef: string | null;
+        };
+        ShipmentUpsertRequest: {
+            shipmentNumber: string;
+            mode?: components["schemas"]["ShipmentMode"];
+            carrierRef?: string | null;
+            destination?: string | null;
+            destinationCoordinates?: components["schemas"]["CoordinatesRequest"];
+            /** Format: date */
+            eta?: string | null;
+            /** Format: date-time */
+            deliveredAt?: string | null;
+            lines?: components["schemas"]["ShipmentLineUpsertRequest"][];
         };
         ShippingDocument: {
             /** Format: uuid */
@@ -1629,6 +1796,22 @@ export interface components {
             file: Blob;
             /** @description Replaces the part's file name, which phones send percent-encoded. */
             name?: string;
+        };
+        UpsertResult: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            status: components["schemas"]["OrderStatus"];
+            /** Format: date */
+            eta: string | null;
+            isCreated: boolean;
+            isChanged: boolean;
+            /** @description The values that were skipped. */
+            warnings: components["schemas"]["UpsertWarning"][];
+        };
+        UpsertWarning: {
+            field: string;
+            message: string;
         };
         WithdrawnDownloads: {
             results: components["schemas"]["LocalCopy"][];
@@ -2788,6 +2971,191 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["InquiryCounts"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    integration_orders_list: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                /** @description Only open orders to which the ERP has not given its number. */
+                pending?: boolean;
+                status?: ("received" | "confirmed" | "in_production" | "shipped" | "in_transit" | "delivered" | "cancelled")[];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedAppOrderList"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    integration_orders_update: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                number: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["OrderUpsertRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UpsertResult"];
+                };
+            };
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UpsertResult"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    integration_orders_documents_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                number: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["NewDocumentRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ShippingDocument"];
+                };
+            };
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ShippingDocument"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+            /** @description The request failed. `message` is fit to show to a user. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    integration_positions_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PositionBatchRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PositionBatchResult"];
                 };
             };
             /** @description The request failed. `message` is fit to show to a user. */

@@ -11,7 +11,7 @@ from unfold.decorators import action, display
 from apps.imports import pages
 from apps.imports.models import ImportJob, JobStatus
 
-STATUS_COLORS = {
+STATUS_COLORS: dict[str, str] = {
     JobStatus.CHECKING: "info",
     JobStatus.READY: "warning",
     JobStatus.REFUSED: "danger",

@@ -28,7 +28,7 @@ class HasAllowedScope(BasePermission):
         return isinstance(request.auth, ApiKey) and request.auth.scope in allowed_scopes
 
 
-class ApiKeyScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]
+class ApiKeyScheme(OpenApiAuthenticationExtension):
     target_class = ApiKeyAuthentication
     name = "apiKey"
 

@@ -74,7 +74,7 @@ def write_workbook(table: ExportTable, output: IO[bytes], kind: Kind) -> None:
 
 def build_cell(sheet: Any, value: Any) -> Any:
     if isinstance(value, Decimal) and len(value.as_tuple().digits) <= SIGNIFICANT_DIGIT_COUNT:
-        cell = WriteOnlyCell(sheet, value)
+        cell = WriteOnlyCell(sheet, float(value))
         _, point, fraction = format_quantity(value).partition(".")
         cell.number_format = f"0{point}{'0' * len(fraction)}"
         return cell

@@ -6,18 +6,19 @@ from apps.imports.errors import UnreadableFileError
 from apps.imports.reading.formats import Encoding
 from apps.imports.report import Report
 
-# Almost any bytes decode in a Windows encoding, so each has a pattern that only a misreading
-# produces. Western text has no long run of non-ASCII characters and no symbol inside a word;
-# Korean text has no Chinese character or kana, and no single syllable inside a Latin word.
-MISREADING_PATTERNS = {
-    Encoding.WESTERN: re.compile(
-        r"[^\x00-\x7f]{4}|[ÂÃ][\x80-\xbf]|[¤¦¨¬¯¶\xb8÷ƒ†‡\u02c6\u02dc]|[£¥³¹¼¾¿][a-zß-ÿ]"
-        r"|(?<![^\s,;\"])[À-ÿ][°-ÿ](?![^\s,;\"])"
-    ),
-    Encoding.KOREAN: re.compile(
-        r"[\u3040-\u30ff\u4e00-\u9fff\uf900-\ufaff]|(?<![가-힣])[가-힣][a-z]"
-    ),
-}
+# Almost any bytes decode in a Windows encoding, so each candidate has a pattern that only a
+# misreading produces: in Western text, a run of non-ASCII characters or a symbol in a word; in
+# Korean text, Chinese characters or kana.
+WESTERN_MISREADING_PATTERN = re.compile(
+    r"[^\x00-\x7f]{4}|[À-ÿ]{3}|[ÂÃ][\x80-\xbf]|[¤¦¨¬¯¶\xb8÷ƒ†‡\u02c6\u02dc]|[£¥³¹¼¾¿][a-zß-ÿ]"
+    r"|(?<![^\s,;\"])[À-ÿ][°-ÿ](?![^\s,;\"])"
+)
+KOREAN_MISREADING_PATTERN = re.compile(r"[\u3040-\u30ff\u4e00-\u9fff\uf900-\ufaff]")
+CANDIDATES = [
+    (Encoding.WESTERN, "cp1252", WESTERN_MISREADING_PATTERN),
+    # EUC-KR is the everyday subset of CP949, whose rare syllables match most Shift JIS bytes.
+    (Encoding.KOREAN, "euc_kr", KOREAN_MISREADING_PATTERN),
+]
 NON_ASCII_WORD_PATTERN = re.compile(r"\w{0,20}[^\x00-\x7f]\w{0,20}")
 
 
@@ -47,9 +48,9 @@ def decode_strictly(content: bytes, encoding: Encoding) -> str:
 def decode_windows_text(content: bytes, report: Report) -> str:
     """Decode `content` if exactly one Windows encoding gives plausible text."""
     readings = []
-    for encoding, misreading_pattern in MISREADING_PATTERNS.items():
+    for encoding, codec, misreading_pattern in CANDIDATES:
         with suppress(UnicodeDecodeError):
-            text = content.decode(encoding)
+            text = content.decode(codec)
             if not misreading_pattern.search(text):
                 readings.append((encoding, text))
     if len(readings) != 1:
@@ -57,7 +58,7 @@ def decode_windows_text(content: bytes, report: Report) -> str:
             "The file's text encoding is unclear. State the encoding, or save it as CSV UTF-8."
         )
     encoding, text = readings[0]
-    first_line = next(line for line in text.splitlines() if not line.isascii())
+    first_line = next(line for line in text.split("\n") if not line.isascii())
     example = NON_ASCII_WORD_PATTERN.findall(first_line)[0]
     report.add_file_warning(
         f"The text was read as {encoding.label}, as in “{example}”. "
