@@ -1,14 +1,15 @@
+import struct
 from collections.abc import Collection
 from datetime import UTC, date, datetime
 from uuid import UUID
 
+from django.core.cache import cache
 from django.db import connection
 from django.db.models import F, Prefetch, Q, QuerySet, Sum
 
 from apps.accounts.models import User
 from apps.accounts.selectors import get_company_ids
 from apps.common.errors import ConflictError, get_or_not_found
-from apps.common.search import normalize_search_text
 from apps.orders.models import (
     Order,
     OrderEvent,
@@ -17,14 +18,17 @@ from apps.orders.models import (
     ShipmentLine,
     ShippingDocument,
 )
+from apps.orders.search import search_orders
 from apps.orders.trails import Fix, select_trail_indexes
 
-# Three arrays in one row load many times faster than a row per position.
-SELECT_POSITION_ARRAYS = """
-SELECT array_agg(lat ORDER BY at), array_agg(lng ORDER BY at),
-    array_agg(date_part('epoch', at) ORDER BY at)
+# One packed value loads many times faster than a row per position or arrays of text.
+SELECT_PACKED_POSITIONS = """
+SELECT coalesce(string_agg(
+    float8send(lat) || float8send(lng) || float8send(date_part('epoch', at)), '' ORDER BY at
+), '')
 FROM orders_position WHERE shipment_id = %s
 """
+FLOAT8_BYTES = 8
 
 
 def list_orders(
@@ -44,9 +48,7 @@ def list_orders(
         orders = orders.filter(order_date__gte=from_date)
     if to_date:
         orders = orders.filter(order_date__lte=to_date)
-    for word in set(normalize_search_text(query).split()):
-        orders = orders.filter(search_text__contains=word)
-    return orders.order_by("-order_date", "-created_at", "-id")
+    return search_orders(orders, query).order_by("-order_date", "-created_at", "-id")
 
 
 def get_order(*, user: User, order_id: UUID) -> Order:
@@ -112,14 +114,18 @@ def get_tracked_shipment(*, user: User, shipment_id: UUID) -> Shipment:
     if not shipment.is_trackable:
         message = "Tracking is available only while a shipment is in transit."
         raise ConflictError("tracking_unavailable", message)
-    shipment.trail = load_trail(shipment)
+    # Positions are only ever added, so their count identifies the trail.
+    cache_key = f"trail:{shipment.id}:{shipment.positions.count()}"
+    shipment.trail = cache.get_or_set(cache_key, lambda: load_trail(shipment)) or []
     return shipment
 
 
 def load_trail(shipment: Shipment) -> list[Fix]:
     with connection.cursor() as cursor:
-        cursor.execute(SELECT_POSITION_ARRAYS, [shipment.id])
-        lats, lngs, timestamps = (array or [] for array in cursor.fetchone())
+        cursor.execute(SELECT_PACKED_POSITIONS, [shipment.id])
+        packed = cursor.fetchone()[0]
+    values = struct.unpack(f"!{len(packed) // FLOAT8_BYTES}d", packed)
+    lats, lngs, timestamps = values[0::3], values[1::3], values[2::3]
     return [
         Fix(lats[index], lngs[index], datetime.fromtimestamp(timestamps[index], UTC))
         for index in select_trail_indexes(lats, lngs)

@@ -1,5 +1,6 @@
 import uuid
 
+import django.contrib.postgres.indexes
 import django.db.models.deletion
 import django.utils.timezone
 from django.conf import settings
@@ -445,5 +446,11 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="orderevent",
             index=models.Index(fields=["company", "at"], name="order_event_company_time"),
+        ),
+        migrations.AddIndex(
+            model_name="order",
+            index=django.contrib.postgres.indexes.GinIndex(
+                fields=["search_text"], name="order_search", opclasses=["gin_trgm_ops"]
+            ),
         ),
     ]

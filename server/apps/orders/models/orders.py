@@ -1,3 +1,4 @@
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.utils import timezone
 
@@ -74,6 +75,7 @@ class Order(UuidModel):
             models.Index(name="order_company_status", fields=["company", "status", "order_date"]),
             # Serves lists that span many companies.
             models.Index(name="order_date", fields=["order_date", "created_at", "id"]),
+            GinIndex(name="order_search", fields=["search_text"], opclasses=["gin_trgm_ops"]),
         ]
 
     def __str__(self) -> str:
