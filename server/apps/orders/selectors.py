@@ -1,9 +1,9 @@
 import struct
 from collections.abc import Collection
 from datetime import UTC, date, datetime
+from functools import lru_cache
 from uuid import UUID
 
-from django.core.cache import cache
 from django.db import connection
 from django.db.models import F, Prefetch, Q, QuerySet, Sum
 
@@ -114,15 +114,15 @@ def get_tracked_shipment(*, user: User, shipment_id: UUID) -> Shipment:
     if not shipment.is_trackable:
         message = "Tracking is available only while a shipment is in transit."
         raise ConflictError("tracking_unavailable", message)
-    # Positions are only ever added, so their count identifies the trail.
-    cache_key = f"trail:{shipment.id}:{shipment.positions.count()}"
-    shipment.trail = cache.get_or_set(cache_key, lambda: load_trail(shipment)) or []
+    shipment.trail = load_trail(shipment.id, shipment.positions.count())
     return shipment
 
 
-def load_trail(shipment: Shipment) -> list[Fix]:
+@lru_cache(maxsize=64)
+def load_trail(shipment_id: UUID, position_count: int) -> list[Fix]:
+    """`position_count` completes the cache key, because positions are only ever added."""
     with connection.cursor() as cursor:
-        cursor.execute(SELECT_PACKED_POSITIONS, [shipment.id])
+        cursor.execute(SELECT_PACKED_POSITIONS, [shipment_id])
         packed = cursor.fetchone()[0]
     values = struct.unpack(f"!{len(packed) // FLOAT8_BYTES}d", packed)
     lats, lngs, timestamps = values[0::3], values[1::3], values[2::3]
