@@ -30,7 +30,7 @@ async function transferFile(
     onDownloadProgress: ({ loaded }) => onBytesReceived(loaded),
   });
   if (status !== 200) return { status: 'httpError', httpStatus: status };
-  if (data.size !== expectedSizeBytes) return { status: 'sizeMismatch' };
+  if (expectedSizeBytes && data.size !== expectedSizeBytes) return { status: 'sizeMismatch' };
   await writeBlob(path, data);
   return { status: 'completed' };
 }

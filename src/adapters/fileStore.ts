@@ -3,7 +3,8 @@ export interface DownloadRequest {
   /** Sent as a bearer token. A download bypasses token refresh, so pass a fresh one. */
   accessToken: string;
   path: string;
-  expectedSizeBytes: number;
+  /** Omitted for a thumbnail, whose size is unknown: skips the size check and the progress. */
+  expectedSizeBytes?: number;
   /** Receives a fraction from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;

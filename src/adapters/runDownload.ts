@@ -19,7 +19,7 @@ export async function runDownload(
       signal: timeout.signal,
       onBytesReceived(totalByteCount) {
         timeout.restart();
-        onProgress?.(Math.min(1, totalByteCount / Math.max(1, expectedSizeBytes)));
+        if (expectedSizeBytes) onProgress?.(Math.min(1, totalByteCount / expectedSizeBytes));
       },
     });
   } catch {

@@ -34,7 +34,8 @@ async function transferFile(
       signal,
       onProgress: ({ bytesWritten }) => onBytesReceived(bytesWritten),
     });
-    if (downloadedFile.size !== expectedSizeBytes) return { status: 'sizeMismatch' };
+    if (expectedSizeBytes && downloadedFile.size !== expectedSizeBytes)
+      return { status: 'sizeMismatch' };
     await downloadedFile.move(createParentDirectory(getStoredFile(path)), { overwrite: true });
     return { status: 'completed' };
   } catch (error) {
