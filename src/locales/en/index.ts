@@ -1,3 +1,4 @@
+import attachments from './attachments.json';
 import auth from './auth.json';
 import calendar from './calendar.json';
 import chat from './chat.json';
@@ -14,6 +15,7 @@ import shipments from './shipments.json';
 import tracking from './tracking.json';
 
 export const en = {
+  attachments,
   auth,
   calendar,
   chat,

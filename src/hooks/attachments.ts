@@ -1,0 +1,148 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { FileSource } from '../adapters/filePicker';
+import { MAX_ATTACHMENT_COUNT } from '../constants/attachments';
+import { useServices } from '../context/ServicesContext';
+import { t } from '../i18n';
+import { createApiError } from '../services/api/apiError';
+import {
+  downloadAttachment,
+  getAttachmentPath,
+  type AttachmentVariant,
+} from '../services/files/attachmentFiles';
+import {
+  deleteDraftFile,
+  deleteDraftFiles,
+  importDraftFile,
+  resumeDraftUploads,
+  uploadDraftFile,
+} from '../services/files/draftFiles';
+import { pickUploadFiles } from '../services/files/pickUploadFiles';
+import { checkOnline } from '../services/networkToasts';
+import {
+  getDraftFiles,
+  useDraftFileStore,
+  useUploadStateStore,
+  type DraftFile,
+  type UploadState,
+} from '../stores/attachmentDrafts';
+import type { Schemas } from '../types/api';
+import { showErrorToast } from '../utils/toast';
+import { useIsOnline } from './connectivity';
+
+type Attachment = Schemas['Attachment'];
+
+export interface DraftAttachment extends DraftFile {
+  /** Undefined once the file is uploaded. */
+  uploadState?: UploadState;
+}
+
+export interface AttachmentDraft {
+  files: DraftAttachment[];
+  /** The uploads in the order picked, or null until every file is uploaded. */
+  attachments: Attachment[] | null;
+  attachmentIds: string[] | null;
+  /** Tells the user why `attachmentIds` is null. */
+  blockingMessage?: string;
+  pickFiles: (source: FileSource) => Promise<void>;
+  retry: (file: DraftFile) => void;
+  remove: (file: DraftFile) => void;
+  clear: () => void;
+}
+
+function getBlockingMessage(files: DraftAttachment[]): string | undefined {
+  const statuses = files.map(({ uploadState }) => uploadState?.status);
+  if (statuses.includes('failed')) return t('attachments.errors.hasFailedUpload');
+  return statuses.includes('uploading') ? t('attachments.errors.stillUploading') : undefined;
+}
+
+function showFileLimitToast(): void {
+  showErrorToast(t('attachments.rules.tooManyFiles', { count: MAX_ATTACHMENT_COUNT }));
+}
+
+/** The attachments of one unsent message. Each uploads when picked; all survive a restart. */
+export function useAttachmentDraft(draftKey: string): AttachmentDraft {
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const allFiles = useDraftFileStore((state) => state.files);
+  const uploadStates = useUploadStateStore();
+
+  useEffect(() => {
+    if (isOnline) resumeDraftUploads(services, draftKey);
+  }, [services, draftKey, isOnline]);
+
+  async function pickFiles(source: FileSource): Promise<void> {
+    const freeSlotCount = MAX_ATTACHMENT_COUNT - getDraftFiles(draftKey).length;
+    if (freeSlotCount <= 0) return showFileLimitToast();
+    for (const file of await pickUploadFiles(services, source, freeSlotCount)) {
+      if (getDraftFiles(draftKey).length >= MAX_ATTACHMENT_COUNT) return showFileLimitToast();
+      await importDraftFile(services, draftKey, file).catch((error: unknown) => {
+        services.reportError(error);
+        showErrorToast(t('attachments.errors.pick'), { detail: file.name });
+      });
+    }
+  }
+
+  const notStarted: UploadState = {
+    status: 'failed',
+    errorMessage: t('attachments.errors.notUploaded'),
+    canRetry: true,
+  };
+  const files = allFiles
+    .filter((file) => file.draftKey === draftKey)
+    .map((file) => ({
+      ...file,
+      uploadState: file.upload ? undefined : (uploadStates[file.id] ?? notStarted),
+    }));
+  const blockingMessage = getBlockingMessage(files);
+  const attachments = blockingMessage
+    ? null
+    : files.flatMap(({ upload }) => upload?.attachment ?? []);
+
+  return {
+    files,
+    attachments,
+    attachmentIds: attachments && attachments.map(({ id }) => id),
+    blockingMessage,
+    pickFiles,
+    retry(file) {
+      if (checkOnline()) void uploadDraftFile(services, file);
+    },
+    remove: (file) => deleteDraftFile(services, file),
+    clear: () => deleteDraftFiles(services, draftKey),
+  };
+}
+
+/** Returns a URI for the image at `path` in the `FileStore`. */
+export function useLocalImageUri(path: string): string | undefined {
+  const { fileStore } = useServices().adapters;
+  const query = useQuery({
+    queryKey: ['localImages', path],
+    queryFn: () => fileStore.getFileUri(path),
+    networkMode: 'always',
+    staleTime: Infinity,
+  });
+  return query.data ?? undefined;
+}
+
+/** Downloads the image once. The key has no persisted root, because a URI is valid for one run. */
+export function useAttachmentImageUri(
+  attachment: Attachment,
+  variant: AttachmentVariant,
+): UseQueryResult<string> {
+  const services = useServices();
+  const path = getAttachmentPath(attachment, variant);
+  return useQuery({
+    queryKey: ['attachmentImages', path],
+    async queryFn() {
+      await downloadAttachment(services, attachment, variant);
+      const uri = await services.adapters.fileStore.getFileUri(path);
+      if (!uri) throw createApiError({ kind: 'unreachable' });
+      return uri;
+    },
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    staleTime: Infinity,
+  });
+}
