@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  notifyManager,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -7,6 +8,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useApi } from '../context/ServicesContext';
@@ -24,8 +26,6 @@ import { findProductCard, productKeys } from '../services/query/productCache';
 
 const PAGE_SIZE = 20;
 const SEARCH_DEBOUNCE_MS = 250;
-/** The server's limit for `q`. */
-const MAX_QUERY_LENGTH = 200;
 
 interface ProductSearchResult {
   products: ProductCard[];
@@ -40,9 +40,10 @@ function mergePages({ pages }: InfiniteData<ProductPage>): ProductSearchResult {
 
 /** Converts the text of a search field to the debounced `q` parameter. */
 export function useProductQuery(text: string): string | undefined {
-  const query = [...text.trim()].slice(0, MAX_QUERY_LENGTH).join('');
+  const query = text.trim();
   const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
-  return (query && debouncedQuery) || undefined;
+  // Clearing the field takes effect at once.
+  return query && debouncedQuery ? debouncedQuery : undefined;
 }
 
 export function useProductSearch(
@@ -73,12 +74,18 @@ export function useProductFacets(filters: ProductFilters): UseQueryResult<Produc
 export function useProduct(productId: string): UseQueryResult<Product> {
   const api = useApi();
   return useQuery({
-    queryKey: productKeys.getDetail(productId),
+    queryKey: [...productKeys.details, productId],
     queryFn: ({ signal }) => fetchProduct(api, productId, signal),
   });
 }
 
 /** What a cached list holds of the product, to show until its detail has loaded. */
 export function useCachedProductCard(productId: string): ProductCard | undefined {
-  return findProductCard(useQueryClient(), productId);
+  const queryClient = useQueryClient();
+  const subscribe = useCallback(
+    (onChange: () => void) =>
+      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
+    [queryClient],
+  );
+  return useSyncExternalStore(subscribe, () => findProductCard(queryClient, productId));
 }

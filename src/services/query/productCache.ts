@@ -7,8 +7,8 @@ type CardPages = InfiniteData<{ results: ProductCard[] }>;
 export const productKeys = {
   searches: ['products', 'search'],
   facets: ['products', 'facets'],
+  details: ['products', 'detail'],
   bookmarks: ['bookmarks', 'list'],
-  getDetail: (productId: string) => ['products', 'detail', productId] as const,
 } as const;
 
 export function findProductCard(
@@ -50,7 +50,7 @@ export function setCachedBookmark(
       : undefined,
   );
   queryClient.setQueryData<Product>(
-    productKeys.getDetail(product.id),
+    [...productKeys.details, product.id],
     (detail) => detail && { ...detail, isBookmarked },
   );
   queryClient.setQueryData<CardPages>(
