@@ -1,0 +1,102 @@
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useApi, useServices } from '../context/ServicesContext';
+import { hasErrorStatus } from '../services/api/apiError';
+import {
+  changeOrderEta,
+  changeOrderStatus,
+  deliverShipment,
+  fetchOrder,
+  fetchOrders,
+  voidShipment,
+  withdrawDocument,
+} from '../services/api/orders';
+import { invalidateResource } from '../services/query/invalidateResource';
+import { findOrderSummary, orderKeys, storeOrder } from '../services/query/orderCache';
+import type {
+  OrderDetail,
+  OrderEtaChange,
+  OrderFilters,
+  OrderStatusChange,
+  OrderSummary,
+} from '../types/orders';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { useCursorQuery, type CursorQueryResult } from './useCursorQuery';
+
+export function useOrders(filters: OrderFilters = {}): CursorQueryResult<OrderSummary> {
+  const api = useApi();
+  return useCursorQuery({
+    queryKey: orderKeys.list(filters),
+    fetchPage: (cursor, signal) => fetchOrders(api, { ...filters, cursor }, signal),
+    keepPreviousItems: true,
+  });
+}
+
+/** Sends no request while `orderId` is undefined. */
+export function useOrder(orderId: string | undefined): UseQueryResult<OrderDetail> {
+  const api = useApi();
+  return useQuery({
+    queryKey: orderKeys.detail(orderId ?? ''),
+    queryFn: orderId ? ({ signal }) => fetchOrder(api, orderId, signal) : skipToken,
+  });
+}
+
+/** The order's row from a cached list, for display until the detail has loaded. */
+export function useCachedOrderSummary(orderId: string): OrderSummary | undefined {
+  const { queryClient } = useServices();
+  return useMemo(() => findOrderSummary(queryClient, orderId), [queryClient, orderId]);
+}
+
+function useOrderUpdate<Change>(
+  mutationFn: (change: Change) => Promise<OrderDetail>,
+): ApiMutation<OrderDetail, Change> {
+  const { queryClient } = useServices();
+  return useApiMutation({
+    mutationFn,
+    onSuccess: (order) => storeOrder(queryClient, order),
+    onError(error) {
+      // A 409 means that the cached order is out of date.
+      if (hasErrorStatus(error, 409)) invalidateResource(queryClient, 'order');
+    },
+  });
+}
+
+export function useChangeOrderStatus(orderId: string): ApiMutation<OrderDetail, OrderStatusChange> {
+  const api = useApi();
+  return useOrderUpdate((change) => changeOrderStatus(api, orderId, change));
+}
+
+export function useChangeOrderEta(orderId: string): ApiMutation<OrderDetail, OrderEtaChange> {
+  const api = useApi();
+  return useOrderUpdate((change) => changeOrderEta(api, orderId, change));
+}
+
+/** For a write that does not return the order. It stays pending until the order is refetched. */
+function useOrderAction(orderId: string, mutationFn: () => Promise<void>): ApiMutation<void> {
+  const { queryClient } = useServices();
+  return useApiMutation({
+    mutationFn,
+    errorDisplay: 'toast',
+    onSuccess() {
+      invalidateResource(queryClient, 'order');
+      const queryKey = orderKeys.detail(orderId);
+      return queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
+    },
+  });
+}
+
+export function useDeliverShipment(orderId: string, shipmentId: string): ApiMutation<void> {
+  const api = useApi();
+  return useOrderAction(orderId, () => deliverShipment(api, shipmentId));
+}
+
+export function useVoidShipment(orderId: string, shipmentId: string): ApiMutation<void> {
+  const api = useApi();
+  return useOrderAction(orderId, () => voidShipment(api, shipmentId));
+}
+
+export function useWithdrawDocument(orderId: string, documentId: string): ApiMutation<void> {
+  const api = useApi();
+  return useOrderAction(orderId, () => withdrawDocument(api, orderId, documentId));
+}
