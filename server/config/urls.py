@@ -15,6 +15,7 @@ urlpatterns = [
     path("", include("apps.privacy.urls")),
     path("", include("apps.integration.urls")),
     path("", include("apps.common.urls")),
+    path("", include("apps.portal.urls")),
     path("admin/", admin.site.urls),
 ]
 

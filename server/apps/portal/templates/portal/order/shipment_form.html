@@ -1,0 +1,2 @@
+{% extends "portal/form.html" %}
+{% block layout_class %}portal-stack{% endblock %}
