@@ -22,6 +22,10 @@ SIDEBAR_LINKS = {
         ("Users", "group", "admin:accounts_user_changelist"),
         ("Deletion requests", "person_remove", "admin:privacy_deletionrequest_changelist"),
     ],
+    "Data": [
+        ("Import and export", "swap_vert", "admin:imports_importjob_changelist"),
+        ("API keys", "key", "admin:integration_apikey_changelist"),
+    ],
 }
 
 UNFOLD: dict[str, Any] = {

@@ -106,7 +106,7 @@ def build_setup_steps() -> list[SetupStep]:
 
 
 def build_import_url(kind: str) -> str:
-    return f"/admin/imports/importjob/add/?kind={kind}"
+    return f"{reverse('admin:imports_importjob_add')}?kind={kind}"
 
 
 def add_home_context(request: HttpRequest, context: dict[str, Any]) -> dict[str, Any]:
