@@ -90,10 +90,20 @@ def test_company_select_loads_no_options(portal, company, path):
 @pytest.mark.parametrize("path", LIST_PATHS)
 @pytest.mark.parametrize(
     "query",
-    ["q=%00", "p=999999999999999999999", "p=0", "company__id__exact=x", "status__exact=%00", "o=9"],
+    ["q=%00", "p=999999999999999999999", "p=0", "company__id__exact=x", "status=%00", "o=9"],
 )
 def test_invalid_list_parameter_causes_no_server_error(portal, path, query):
     assert portal.get(f"{path}?{query}").status_code in (200, 302, 400)
+
+
+def test_list_refuses_lookup_without_filter(portal):
+    assert portal.get("/admin/accounts/user/?password__startswith=a").status_code == 400
+
+
+def test_autocomplete_accepts_null_character(portal):
+    field = {"app_label": "accounts", "model_name": "user", "field_name": "company"}
+
+    assert portal.get("/admin/autocomplete/", {**field, "term": "\x00"}).status_code == 200
 
 
 def test_user_text_is_escaped_on_every_page(portal):

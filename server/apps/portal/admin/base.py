@@ -6,12 +6,16 @@ from django.http import HttpRequest
 from django.urls import URLPattern, path
 from django.views import View
 from unfold.admin import ModelAdmin
+from unfold.contrib.filters.admin import AutocompleteSelectFilter
 from unfold.paginator import InfinitePaginator
 
 from apps.common.search import normalize_search_text
 
 RECORD = "<uuid:record_id>"
 ITEM = "<uuid:item_id>"
+
+COMPANY_FILTER = ("company", AutocompleteSelectFilter)
+COMPANY_PARAMETER = "company__id__exact"
 
 
 class PortalAdmin(ModelAdmin):
@@ -35,6 +39,19 @@ class PortalAdmin(ModelAdmin):
         ]
         stock_names = (f"{prefix}_changelist", f"{prefix}_history")
         return page_urls + [url for url in super().get_urls() if url.name in stock_names]
+
+    def lookup_allowed(self, lookup: str, value: str, request: HttpRequest | None = None) -> bool:
+        """Allow the filters' parameters only. Django would allow any column, `password` too."""
+        return lookup in {
+            COMPANY_PARAMETER if item is COMPANY_FILTER else getattr(item, "parameter_name", None)
+            for item in self.list_filter
+        }
+
+    def get_search_results(
+        self, request: HttpRequest, queryset: QuerySet[Any], search_term: str
+    ) -> tuple[QuerySet[Any], bool]:
+        # The autocomplete view does not validate its term, and PostgreSQL refuses NUL.
+        return super().get_search_results(request, queryset, search_term.replace("\x00", ""))
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return "add" in self.pages

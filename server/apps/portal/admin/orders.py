@@ -1,13 +1,19 @@
 from django.contrib import admin
 from django.db.models import Q
-from unfold.contrib.filters.admin import AutocompleteSelectFilter
 
 from apps.orders.alerts import describe_lines
-from apps.orders.models import Order
-from apps.portal.admin.base import ITEM, RECORD, ConditionFilter, LargeTableAdmin
+from apps.orders.models import Order, OrderStatus
+from apps.portal.admin.base import COMPANY_FILTER, ITEM, RECORD, ConditionFilter, LargeTableAdmin
 from apps.portal.pages import documents, orders, shipments
 from apps.portal.selectors.orders import IS_SHIPPED_WITHOUT_LOT, build_delayed_condition
 from apps.portal.templatetags.portal import render_order_status
+
+
+class StatusFilter(ConditionFilter):
+    title = parameter_name = "status"
+
+    def get_options(self) -> dict[str, tuple[str, Q]]:
+        return {value: (label, Q(status=value)) for value, label in OrderStatus.choices}
 
 
 class ProblemFilter(ConditionFilter):
@@ -40,7 +46,7 @@ class OrderAdmin(LargeTableAdmin):
     }
     list_display = ("number", "company", "describe_items", "order_date", "eta", "render_status")
     list_select_related = ("company",)
-    list_filter = ("status", ProblemFilter, ("company", AutocompleteSelectFilter))
+    list_filter = (StatusFilter, ProblemFilter, COMPANY_FILTER)
     list_filter_submit = True
     ordering = ("-order_date", "-created_at", "-id")
     sortable_by = ("number",)

@@ -2,10 +2,9 @@ from django.contrib import admin, messages
 from django.db.models import Q, QuerySet
 from django.http import HttpRequest
 from django.template.defaultfilters import pluralize
-from unfold.contrib.filters.admin import AutocompleteSelectFilter
 
-from apps.accounts.models import User
-from apps.portal.admin.base import RECORD, ConditionFilter, PortalAdmin
+from apps.accounts.models import Role, User
+from apps.portal.admin.base import COMPANY_FILTER, RECORD, ConditionFilter, PortalAdmin
 from apps.portal.pages import users
 from apps.portal.selectors.accounts import CONDITION_BY_USER_STATUS
 from apps.portal.services.accounts import invite_users
@@ -24,6 +23,13 @@ class StatusFilter(ConditionFilter):
         }
 
 
+class RoleFilter(ConditionFilter):
+    title = parameter_name = "role"
+
+    def get_options(self) -> dict[str, tuple[str, Q]]:
+        return {value: (label, Q(role=value)) for value, label in Role.choices}
+
+
 @admin.register(User)
 class UserAdmin(PortalAdmin):
     pages = {
@@ -35,7 +41,7 @@ class UserAdmin(PortalAdmin):
     }
     list_display = ("name", "email", "role", "company", "render_status")
     list_select_related = ("company",)
-    list_filter = (StatusFilter, "role", ("company", AutocompleteSelectFilter))
+    list_filter = (StatusFilter, RoleFilter, COMPANY_FILTER)
     list_filter_submit = True
     ordering = ("name", "email")
     search_fields = ("name", "email", "company__name")

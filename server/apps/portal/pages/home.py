@@ -53,7 +53,7 @@ def build_tiles() -> list[Tile]:
     uninvited_users = list_users(UserStatus.NOT_INVITED)
     invited_users = list_users(UserStatus.INVITED)
     return [
-        build_tile("Orders to confirm", "inbox", unconfirmed_orders, status__exact="received"),
+        build_tile("Orders to confirm", "inbox", unconfirmed_orders, status="received"),
         build_tile("Delayed orders", "schedule", delayed_orders, problem="delayed"),
         build_tile("Open deletion requests", "person_remove", open_requests, status="open"),
         build_tile("Companies without a manager", "domain", unmanaged_companies, manager="none"),
