@@ -31,8 +31,8 @@ interface DownloadRowProps {
   onPress?: () => void;
   /** Replaces Share, which the system's viewer also offers. */
   extraAction?: IconButtonProps;
-  /** The history row that this row shows. Its download is "Download again". */
-  downloadId?: string;
+  /** The history row that this row shows. A download updates it. */
+  record?: Pick<Schemas['Download'], 'id' | 'version'>;
 }
 
 /** A file with its download, cancel, open and share actions. */
@@ -43,15 +43,21 @@ export function DownloadRow({
   subtitle,
   onPress,
   extraAction,
-  downloadId,
+  record,
 }: DownloadRowProps): ReactElement {
   const { id: sourceId, version = 1 } = file;
   const isOnline = useIsOnline();
   const localCopy = useLocalCopy(sourceId);
   const progress = useDownloadProgress(sourceId);
-  const actions = useFileActions({ ...file, sourceType, sourceId, version, downloadId });
+  const actions = useFileActions({
+    ...file,
+    sourceType,
+    sourceId,
+    version,
+    downloadId: record?.id,
+  });
   const isIdle = progress === undefined;
-  const isOutdated = !!localCopy && localCopy.version < version;
+  const isOutdated = (localCopy?.version ?? record?.version ?? version) < version;
   const isSaved = !!localCopy && !isOutdated;
   const labelValues = { title: file.title };
 
@@ -95,7 +101,7 @@ export function DownloadRow({
           {t('downloads.newerVersion')}
         </Text>
       )}
-      {isIdle && !localCopy && !!downloadId && (
+      {isIdle && !localCopy && !!record && (
         <Text variant="captionStrong" color="accent">
           {t('downloads.actions.downloadAgain')}
         </Text>

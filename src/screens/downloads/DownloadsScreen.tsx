@@ -14,7 +14,7 @@ import { formatRelativeDay } from '../../utils/dates';
 import { formatFileSize, joinDetails } from '../../utils/format';
 
 function HistoryRow({ download }: { download: Download }): ReactElement {
-  const { id, sourceType, sourceLabel, fileName, sizeBytes, currentFile } = download;
+  const { sourceType, sourceLabel, fileName, sizeBytes, currentFile } = download;
   const subtitle = joinDetails(sourceLabel, formatFileSize(sizeBytes));
   if (!currentFile) {
     return (
@@ -30,7 +30,7 @@ function HistoryRow({ download }: { download: Download }): ReactElement {
       sourceType={sourceType}
       file={{ ...currentFile, title: fileName }}
       subtitle={subtitle}
-      downloadId={id}
+      record={download}
     />
   );
 }

@@ -1,0 +1,50 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { createDownloadRecord } from '../../../test/support/catalogFactories';
+import { createPage } from '../../../test/support/factories';
+import { createAdaptersWithLocalCopy } from '../../../test/support/localCopies';
+import { renderScreen } from '../../../test/support/render';
+import { DownloadsScreen } from './DownloadsScreen';
+
+const routes = {
+  'GET /downloads': createPage([createDownloadRecord()]),
+  'PATCH /downloads/download-1': createDownloadRecord(),
+};
+
+test.each(['sheet.pdf', 'Waxy Maize Starch · 512 B', 'Today'])('shows "%s"', async (text) => {
+  await renderScreen(DownloadsScreen, { routes });
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('shows the empty prompt', async () => {
+  await renderScreen(DownloadsScreen, { routes: { 'GET /downloads': createPage([]) } });
+
+  expect(await screen.findByText('No downloads yet')).toBeOnTheScreen();
+});
+
+test('offers "Download again" when the file was deleted from the device', async () => {
+  const adapters = createAdaptersWithLocalCopy();
+  adapters.fileStore.files.clear();
+
+  await renderScreen(DownloadsScreen, { routes, adapters });
+
+  expect(await screen.findByText('Download again')).toBeOnTheScreen();
+});
+
+test('updates the history row on "Download again"', async () => {
+  const { api } = await renderScreen(DownloadsScreen, { routes });
+
+  await fireEventAsync.press(await screen.findByText('Download again'));
+
+  await waitFor(() => expect(api.getRequests('PATCH /downloads/download-1')).toHaveLength(1));
+});
+
+test('shows a withdrawn file without a download button', async () => {
+  const download = createDownloadRecord({ isWithdrawn: true, currentFile: null });
+
+  await renderScreen(DownloadsScreen, { routes: { 'GET /downloads': createPage([download]) } });
+
+  expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /sheet\.pdf/ })).toBeNull();
+});
