@@ -1,13 +1,88 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { Chip, ChipRow } from '../../components/Chip';
+import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
+import { StripedRow } from '../../components/StripedRow';
+import { CompanyFilterChip } from '../../containers/CompanyPicker';
+import { QueryList } from '../../containers/QueryList';
 import { TabHeader } from '../../containers/TabHeader';
+import { useInquiries, useInquiryCounts } from '../../hooks/inquiries';
 import { t } from '../../i18n';
+import type { InquiryStatus, InquirySummary } from '../../services/api/inquiries';
+import type { TabScreenProps } from '../../types/navigation';
+import { formatDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/format';
+import { formatWaitingTime } from './formatWaitingTime';
+import { OrdersToConfirmBanner } from './OrdersToConfirmBanner';
+import { getTypePill } from './pills';
+import { useMinuteClock } from './useMinuteClock';
 
-export function ManagerInboxScreen(): ReactElement {
+const STATUSES = ['open', 'answered', 'closed'] as const;
+
+export function ManagerInboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactElement {
+  const [status, setStatus] = useState<InquiryStatus>('open');
+  const [companyId, setCompanyId] = useState<string>();
+  const inquiries = useInquiries({ status: [status], companyId });
+  const counts = useInquiryCounts(companyId).data;
+  const nowMs = useMinuteClock();
+
+  function renderInquiry(inquiry: InquirySummary): ReactElement {
+    const { waitingSince, lastReplyAt } = inquiry;
+    return (
+      <StripedRow
+        title={inquiry.subject}
+        pill={getTypePill(inquiry.type)}
+        summary={inquiry.lastMessagePreview}
+        caption={joinDetails(inquiry.companyName, inquiry.orderNumber ?? inquiry.productCode)}
+        highlight={
+          waitingSince ? formatWaitingTime(waitingSince, nowMs) : formatDateTime(lastReplyAt)
+        }
+        onPress={() => navigation.navigate('InquiryDetail', { inquiryId: inquiry.id })}
+      />
+    );
+  }
+
   return (
     <Screen>
       <TabHeader title={t('common.navigation.inbox')} />
+      <Panel variant="toolbar">
+        <ChipRow>
+          {STATUSES.map((value) => (
+            <Chip
+              key={value}
+              label={t(`inquiries.inbox.filters.${value}`)}
+              count={counts && counts.qa[value] + counts.cc[value]}
+              isSelected={value === status}
+              onPress={() => setStatus(value)}
+            />
+          ))}
+          <CompanyFilterChip value={companyId} onChange={setCompanyId} />
+        </ChipRow>
+      </Panel>
+      <OrdersToConfirmBanner
+        onPress={() => navigation.navigate('Orders', { filter: 'received' })}
+      />
+      <QueryList
+        key={`${status}:${companyId}`}
+        query={inquiries}
+        getKey={({ id }) => id}
+        getSectionTitle={() =>
+          t(status === 'open' ? 'inquiries.inbox.oldestFirst' : 'inquiries.inbox.latestFirst')
+        }
+        renderItem={renderInquiry}
+        empty={{
+          icon: status === 'open' ? 'checkmark-done-outline' : 'file-tray-outline',
+          tone: status === 'open' ? 'green' : 'blue',
+          title: t(`inquiries.inbox.empty.${status}.title`),
+          hint: t(`inquiries.inbox.empty.${status}.hint`),
+        }}
+        noMatch={
+          companyId
+            ? { title: t('inquiries.inbox.noMatch'), onClear: () => setCompanyId(undefined) }
+            : undefined
+        }
+      />
     </Screen>
   );
 }

@@ -103,3 +103,13 @@ export function deleteDraftFile({ adapters, reportError }: Services, file: Draft
 export function deleteDraftFiles(services: Services, draftKey: string): void {
   getDraftFiles(draftKey).forEach((file) => deleteDraftFile(services, file));
 }
+
+export function deleteSentDraftFiles(
+  services: Services,
+  draftKey: string,
+  sentAttachmentIds: string[],
+): void {
+  getDraftFiles(draftKey)
+    .filter(({ upload }) => upload && sentAttachmentIds.includes(upload.attachment.id))
+    .forEach((file) => deleteDraftFile(services, file));
+}

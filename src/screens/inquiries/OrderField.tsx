@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { SelectField, type SelectFieldProps } from '../../components/SelectField';
+import { SearchSelectSheet } from '../../containers/SearchSelectSheet';
+import { useOrder, useOrders } from '../../hooks/orders';
+import { t } from '../../i18n';
+import type { Schemas } from '../../types/api';
+import type { SelectOption } from '../../types/ui';
+import { formatDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/format';
+
+type OrderSummary = Schemas['OrderSummary'];
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+interface OrderFieldProps {
+  /** The order's id. */
+  value: string | null;
+  onChange: (orderId: string) => void;
+  error?: string;
+}
+
+function getOption(order: OrderSummary): SelectOption {
+  const { id, number, orderDate, poNumber, firstProductName } = order;
+  const poLabel = poNumber && t('inquiries.form.poNumber', { poNumber });
+  return {
+    value: id,
+    label: number,
+    description: joinDetails(formatDate(orderDate), poLabel, firstProductName),
+  };
+}
+
+interface SelectedOrderFieldProps extends SelectFieldProps {
+  orderId: string;
+  /** Shown until the order's detail has loaded. */
+  summary?: OrderSummary;
+}
+
+function SelectedOrderField({
+  orderId,
+  summary,
+  ...fieldProps
+}: SelectedOrderFieldProps): ReactElement {
+  const order = useOrder(orderId).data ?? summary;
+  return (
+    <SelectField
+      {...fieldProps}
+      value={
+        order
+          ? joinDetails(order.number, formatDate(order.orderDate))
+          : t('inquiries.form.selectedOrder')
+      }
+    />
+  );
+}
+
+export function OrderField({ value, onChange, error }: OrderFieldProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const [searchText, setSearchText] = useState('');
+  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const orders = useOrders({ q: query || undefined });
+  const fieldProps = {
+    label: t('inquiries.form.order'),
+    placeholder: t('inquiries.form.orderPlaceholder'),
+    error,
+    onPress: () => setIsOpen(true),
+  };
+
+  return (
+    <>
+      {value ? (
+        <SelectedOrderField
+          {...fieldProps}
+          orderId={value}
+          summary={orders.data?.find(({ id }) => id === value)}
+        />
+      ) : (
+        <SelectField {...fieldProps} />
+      )}
+      <SearchSelectSheet<OrderSummary>
+        isVisible={isOpen}
+        title={t('inquiries.form.orderPlaceholder')}
+        search={{
+          value: searchText,
+          onChangeText: setSearchText,
+          placeholder: t('inquiries.form.orderSearch'),
+        }}
+        query={orders}
+        getOption={getOption}
+        value={value}
+        onSelect={({ id }) => onChange(id)}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
