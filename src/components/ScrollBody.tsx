@@ -1,6 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../constants/theme';
@@ -15,6 +18,7 @@ interface ScrollBodyProps extends Pick<
   children: ReactNode;
   /** Full-width content above the padded children. */
   hero?: ReactNode;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** The scrolling content of a detail screen or a form, with gutters and gaps between children. */
@@ -23,10 +27,12 @@ export function ScrollBody({
   hero,
   refreshControl,
   contentContainerStyle,
+  ref,
 }: ScrollBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
