@@ -101,17 +101,17 @@ interface ReplySubmission {
 
 export function useReplyToInquiry(
   inquiryId: string,
-): ApiMutation<Schemas['Message'][], ReplySubmission> {
+): ApiMutation<Schemas['Message'], ReplySubmission> {
   const { api, queryClient } = useServices();
   return useApiMutation({
     mutationFn: ({ reply }: ReplySubmission) => replyToInquiry(api, inquiryId, reply),
-    onSuccess(sentMessages, { clearDraft }) {
+    onSuccess(message, { clearDraft }) {
       clearDraft();
       const inquiry = queryClient.getQueryData<Inquiry>(getDetailKey(inquiryId));
       if (!inquiry) return;
       // A change frame can refetch the thread before the response arrives.
-      const cachedIds = new Set(inquiry.messages.map(({ id }) => id));
-      const messages = [...inquiry.messages, ...sentMessages.filter(({ id }) => !cachedIds.has(id))];
+      const isCached = inquiry.messages.some(({ id }) => id === message.id);
+      const messages = isCached ? inquiry.messages : [...inquiry.messages, message];
       cacheInquiry(queryClient, { ...inquiry, messages });
     },
   });

@@ -1,11 +1,12 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useRef, type ReactElement } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
-import { ScrollBody, type ScrollBodyRef } from '../../components/ScrollBody';
+import { ScrollBody } from '../../components/ScrollBody';
 import { setServerErrors } from '../../containers/setServerErrors';
 import { StackHeader } from '../../containers/StackHeader';
 import { useServices } from '../../context/ServicesContext';
@@ -49,7 +50,7 @@ export function InquiryForm({
   const form = useInquiryForm(params, prefilledText);
   const attachments = useAttachmentDraft(draftKey);
   const sending = useSendInquiryDraft();
-  const scrollRef = useRef<ScrollBodyRef>(null);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const hasSavedValues = useInquiryDraftStore((state) => !!findInquiryDraft(draftKey, state));
   const hasDraft = hasSavedValues || attachments.files.length > 0;
   const scrollToTop = (): void => scrollRef.current?.scrollTo({ y: 0 });

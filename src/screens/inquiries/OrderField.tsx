@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 
-import { SelectField, type SelectFieldProps } from '../../components/SelectField';
+import { SelectField } from '../../components/SelectField';
 import { SearchSelectSheet } from '../../containers/SearchSelectSheet';
-import { useOrder, useOrders } from '../../hooks/orders';
+import { useCachedOrderSummary, useOrder, useOrders } from '../../hooks/orders';
 import { t } from '../../i18n';
-import type { Schemas } from '../../types/api';
+import type { OrderSummary } from '../../types/orders';
 import type { SelectOption } from '../../types/ui';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
-
-type OrderSummary = Schemas['OrderSummary'];
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -31,28 +29,10 @@ function getOption(order: OrderSummary): SelectOption {
   };
 }
 
-interface SelectedOrderFieldProps extends SelectFieldProps {
-  orderId: string;
-  /** Shown until the order's detail has loaded. */
-  summary?: OrderSummary;
-}
-
-function SelectedOrderField({
-  orderId,
-  summary,
-  ...fieldProps
-}: SelectedOrderFieldProps): ReactElement {
-  const order = useOrder(orderId).data ?? summary;
-  return (
-    <SelectField
-      {...fieldProps}
-      value={
-        order
-          ? joinDetails(order.number, formatDate(order.orderDate))
-          : t('inquiries.form.selectedOrder')
-      }
-    />
-  );
+function formatSelectedOrder(order?: OrderSummary): string {
+  return order
+    ? joinDetails(order.number, formatDate(order.orderDate))
+    : t('inquiries.form.selectedOrder');
 }
 
 export function OrderField({ value, onChange, error }: OrderFieldProps): ReactElement {
@@ -60,24 +40,18 @@ export function OrderField({ value, onChange, error }: OrderFieldProps): ReactEl
   const [searchText, setSearchText] = useState('');
   const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const orders = useOrders({ q: query || undefined });
-  const fieldProps = {
-    label: t('inquiries.form.order'),
-    placeholder: t('inquiries.form.orderPlaceholder'),
-    error,
-    onPress: () => setIsOpen(true),
-  };
+  const order = useOrder(value ?? undefined).data;
+  const cachedSummary = useCachedOrderSummary(value ?? '');
 
   return (
     <>
-      {value ? (
-        <SelectedOrderField
-          {...fieldProps}
-          orderId={value}
-          summary={orders.data?.find(({ id }) => id === value)}
-        />
-      ) : (
-        <SelectField {...fieldProps} />
-      )}
+      <SelectField
+        label={t('inquiries.form.order')}
+        placeholder={t('inquiries.form.orderPlaceholder')}
+        value={value && formatSelectedOrder(order ?? cachedSummary)}
+        error={error}
+        onPress={() => setIsOpen(true)}
+      />
       <SearchSelectSheet<OrderSummary>
         isVisible={isOpen}
         title={t('inquiries.form.orderPlaceholder')}

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import type { CursorPage, QueryParams, Schemas } from '../../types/api';
 import type { ApiClient } from './client';
 
@@ -35,7 +37,7 @@ export async function fetchInquiry(
   return (await api.get<Inquiry>(`/inquiries/${inquiryId}`, { signal })).data;
 }
 
-async function postMessage(
+export async function replyToInquiry(
   api: ApiClient,
   inquiryId: string,
   reply: InquiryReply,
@@ -44,35 +46,20 @@ async function postMessage(
 }
 
 /**
- * After a lost response, a repeated `clientId` returns what the first attempt stored. Text or files
- * that the user has changed since then are sent as a further message.
+ * After a lost response, the repeated `clientId` returns what the first attempt stored. Text or
+ * files that the user has changed since then follow as a reply, so that nothing is dropped.
  */
-async function postUnstoredChanges(
-  api: ApiClient,
-  inquiryId: string,
-  stored: Message,
-  { body, attachmentIds = [] }: InquiryReply,
-): Promise<Message[]> {
-  const newIds = attachmentIds.filter((id) => !stored.attachments.some((file) => file.id === id));
-  if (stored.body === body.trim() && newIds.length === 0) return [];
-  return [await postMessage(api, inquiryId, { clientId: stored.id, body, attachmentIds: newIds })];
-}
-
 export async function createInquiry(api: ApiClient, request: NewInquiry): Promise<Inquiry> {
   const { data: inquiry } = await api.post<Inquiry>('/inquiries', request);
-  const [firstMessage] = inquiry.messages;
-  if (firstMessage) await postUnstoredChanges(api, inquiry.id, firstMessage, request);
-  return inquiry;
-}
+  const { body, attachmentIds = [] } = request;
+  const storedIds = inquiry.messages.flatMap(({ attachments }) => attachments.map(({ id }) => id));
+  const unstoredIds = attachmentIds.filter((id) => !storedIds.includes(id));
+  const isBodyStored = inquiry.messages.some((message) => message.body === body);
+  if (isBodyStored && unstoredIds.length === 0) return inquiry;
 
-/** Returns the stored messages that hold `reply`, oldest first. */
-export async function replyToInquiry(
-  api: ApiClient,
-  inquiryId: string,
-  reply: InquiryReply,
-): Promise<Message[]> {
-  const message = await postMessage(api, inquiryId, reply);
-  return [message, ...(await postUnstoredChanges(api, inquiryId, message, reply))];
+  const reply = { clientId: randomUUID(), body, attachmentIds: unstoredIds };
+  const message = await replyToInquiry(api, inquiry.id, reply);
+  return { ...inquiry, messages: [...inquiry.messages, message] };
 }
 
 /** On a closed claim, changes only the outcome. */
