@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     minWidth: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.control,
   },

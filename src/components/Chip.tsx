@@ -40,7 +40,12 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
-          {count === undefined ? label : `${label} ${count}`}
+          {label}
+          {count !== undefined && (
+            <Text variant="caption" color={isSelected ? 'onAccent' : 'textSecondary'}>
+              {` ${count}`}
+            </Text>
+          )}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
       </View>
