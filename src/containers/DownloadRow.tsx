@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { FileRow } from '../components/FileRow';
 import type { IconButtonProps } from '../components/IconButton';
@@ -9,6 +10,9 @@ import { t } from '../i18n';
 import type { Schemas } from '../types/api';
 import { formatFileSize } from '../utils/format';
 import { useFileActions } from './useFileActions';
+
+/** Below this width, a second button leaves the title too little room. */
+const MIN_TWO_BUTTON_WIDTH = 360;
 
 interface DownloadableFile {
   id: string;
@@ -29,7 +33,7 @@ interface DownloadRowProps {
   subtitle?: string;
   /** Replaces the default row action, which opens or downloads the file. */
   onPress?: () => void;
-  /** Replaces Share, which the system's viewer also offers. */
+  /** A further button, such as Withdraw. */
   extraAction?: IconButtonProps;
   /** The history row that this row shows. A download updates it. */
   record?: Pick<Schemas['Download'], 'id' | 'version'>;
@@ -59,13 +63,23 @@ export function DownloadRow({
   const isIdle = progress === undefined;
   const isOutdated = (localCopy?.version ?? record?.version ?? version) < version;
   const isSaved = !!localCopy && !isOutdated;
+  const { width, fontScale } = useWindowDimensions();
+  const isShareOnly = !!extraAction || width / fontScale < MIN_TWO_BUTTON_WIDTH;
+  // Without `onPress`, the row itself opens the file, so Share can take the only button.
+  const canShare = isIdle && isSaved && !onPress;
   const labelValues = { title: file.title };
+  const shareAction: IconButtonProps = {
+    icon: 'share-outline',
+    accessibilityLabel: t('downloads.labels.share', labelValues),
+    onPress: actions.share,
+  };
 
   function getAction(): IconButtonProps {
     if (!isIdle) {
       const accessibilityLabel = t('downloads.labels.cancel', labelValues);
       return { icon: 'close', accessibilityLabel, onPress: actions.cancel };
     }
+    if (canShare && isShareOnly) return shareAction;
     if (isSaved) {
       const accessibilityLabel = t('downloads.labels.open', labelValues);
       return { icon: 'checkmark', color: 'success', accessibilityLabel, onPress: actions.open };
@@ -75,12 +89,6 @@ export function DownloadRow({
     return { icon: 'download-outline', accessibilityLabel, isDimmed, onPress: actions.download };
   }
 
-  const shareAction: IconButtonProps = {
-    icon: 'share-outline',
-    accessibilityLabel: t('downloads.labels.share', labelValues),
-    onPress: actions.share,
-  };
-
   return (
     <FileRow
       title={title}
@@ -89,7 +97,7 @@ export function DownloadRow({
       progress={progress}
       onPress={isIdle ? (onPress ?? actions.open) : undefined}
       action={getAction()}
-      secondaryAction={extraAction ?? (isIdle && isSaved && !onPress ? shareAction : undefined)}
+      secondaryAction={extraAction ?? (canShare && !isShareOnly ? shareAction : undefined)}
     >
       {isIdle && isSaved && (
         <Text variant="caption" color="success">

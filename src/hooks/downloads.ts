@@ -49,8 +49,7 @@ export function useDownloadSync(): void {
   useQuery({
     queryKey: ['downloads', 'sync'],
     async queryFn() {
-      await sendPendingRecords(services);
-      await deleteWithdrawnCopies(services);
+      await Promise.all([sendPendingRecords(services), deleteWithdrawnCopies(services)]);
       return null;
     },
     enabled: hasLocalCopies || hasPendingRecords,

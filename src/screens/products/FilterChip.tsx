@@ -1,12 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
-import { SectionLabel } from '../../components/Section';
+import { LoadingState } from '../../components/LoadingState';
 import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { QueryView } from '../../containers/QueryView';
 import { t } from '../../i18n';
 import type { ProductFacets } from '../../services/api/products';
@@ -33,7 +34,12 @@ function FilterOptions({
   }
   return groups.map(({ title = '', options }) => (
     <View key={title}>
-      {!!title && <SectionLabel title={title} />}
+      {/* Not a SectionLabel: upper case would change a name such as "pH". */}
+      {!!title && (
+        <Text role="heading" variant="captionStrong" color="textSecondary">
+          {title}
+        </Text>
+      )}
       <ChipRow isWrapping>
         {options.map(({ value, label, count }) => (
           <Chip
@@ -81,16 +87,26 @@ export function FilterChip({ name, facets, values, onChange }: FilterChipProps):
         action={hasSelection ? clearAction : undefined}
         footer={<Button label={buttonLabel} onPress={() => setIsOpen(false)} />}
       >
-        <QueryView query={facets} skeleton="rows">
-          {(data) => (
-            <FilterOptions
-              groups={getFilterGroups(data, name)}
-              values={values}
-              onChange={onChange}
-            />
-          )}
-        </QueryView>
+        {facets.isLoading ? (
+          <View style={styles.loading}>
+            <LoadingState />
+          </View>
+        ) : (
+          <QueryView query={facets} skeleton="rows">
+            {(data) => (
+              <FilterOptions
+                groups={getFilterGroups(data, name)}
+                values={values}
+                onChange={onChange}
+              />
+            )}
+          </QueryView>
+        )}
       </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  loading: { minHeight: 132 },
+});

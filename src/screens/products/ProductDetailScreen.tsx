@@ -29,7 +29,11 @@ export function ProductDetailScreen({
   const setBookmark = useSetBookmark();
   const isCustomer = useCurrentUser().role === 'customer';
   const product = query.data ?? (hasErrorStatus(query.error, 403, 404) ? undefined : cachedCard);
-  const loadState = <QueryView query={query}>{() => null}</QueryView>;
+  const loadState = (
+    <QueryView query={query} skeleton={product ? 'rows' : 'detail'}>
+      {() => null}
+    </QueryView>
+  );
 
   return (
     <Screen>

@@ -43,7 +43,7 @@ export function ProductSearchScreen({ navigation }: TabScreenProps<'Products'>):
     hint: t('products.noMatch.hint'),
     onClear: clearFilters,
   };
-  // The previous search's empty result says nothing about the one that is loading.
+  // After the filters are cleared, the previous empty result must not show as an empty catalog.
   const isEmptyPlaceholder = search.isPlaceholderData && search.data.totalCount === 0;
   const products = isEmptyPlaceholder && !isFiltered ? undefined : search.data?.products;
 
