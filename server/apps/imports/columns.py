@@ -72,6 +72,13 @@ class TextColumn(Column):
         return ""
 
 
+class NameColumn(TextColumn):
+    """A name appears in mail subjects, so a cell that wraps is joined into one line."""
+
+    def parse(self, cell: Cell, notation: Notation) -> str:
+        return re.sub(r"\s*\n\s*", " ", super().parse(cell, notation))
+
+
 class CodeColumn(TextColumn):
     def parse(self, cell: Cell, notation: Notation) -> str:
         code = super().parse(cell, notation)

@@ -66,6 +66,8 @@ def is_same_value(stored: object, new: object) -> bool:
     if isinstance(stored, Decimal) and isinstance(new, Decimal):
         # 12.5 and 12.500 are equal as numbers, but a quantity keeps its scale.
         return format_quantity(stored) == format_quantity(new)
+    if isinstance(stored, list):
+        return [normalize_text(item) for item in stored] == new
     return stored == new or (isinstance(stored, str) and normalize_text(stored) == new)
 
 

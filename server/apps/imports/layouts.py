@@ -16,6 +16,7 @@ from apps.imports.columns import (
     InstantColumn,
     LineNumberColumn,
     ListColumn,
+    NameColumn,
     QuantityColumn,
     TextColumn,
 )
@@ -53,7 +54,7 @@ LAYOUTS = {
         key_names=["customer_number"],
         columns=[
             CodeColumn("customer_number", max_length=40, on_empty=REFUSE),
-            TextColumn("name", max_length=200, on_empty=REFUSE),
+            NameColumn("name", max_length=200, on_empty=REFUSE),
             TextColumn("industry", max_length=100),
             EmailColumn("manager_email", on_empty=KEEP),
         ],
@@ -62,7 +63,7 @@ LAYOUTS = {
         key_names=["email"],
         columns=[
             EmailColumn("email", on_empty=REFUSE),
-            TextColumn("name", max_length=200, on_empty=REFUSE),
+            NameColumn("name", max_length=200, on_empty=REFUSE),
             ChoiceColumn("role", choices=Role, on_empty=KEEP),
             CodeColumn("customer_number", max_length=40, on_empty=KEEP),
         ],
@@ -71,7 +72,7 @@ LAYOUTS = {
         key_names=["code"],
         columns=[
             CodeColumn("code", max_length=40, on_empty=REFUSE),
-            TextColumn("name", max_length=200, on_empty=REFUSE),
+            NameColumn("name", max_length=200, on_empty=REFUSE),
             TextColumn("form", max_length=100),
             TextColumn("description", max_length=MAX_DESCRIPTION_LENGTH),
             ListColumn("industries", max_length=MAX_VALUE_LENGTH),

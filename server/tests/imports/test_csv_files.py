@@ -125,3 +125,10 @@ def test_file_past_a_limit_is_refused(limit, monkeypatch):
 @given(st.sampled_from([b"", b"PK\x03\x04", b"\xff\xfe", b"order_number,eta\nSO-1,"]), st.binary())
 def test_arbitrary_bytes_give_a_report_with_an_error(prefix, content):
     assert run_import("orders", prefix + content).errors.count > 0
+
+
+@pytest.mark.parametrize("name", ["Harbor\xa0Bakery", "Harbor \r\nBakery"])
+def test_pasted_or_wrapped_name_is_one_plain_line(name):
+    run_import("companies", f'customer_number,name\n1,"{name}"')
+
+    assert Company.objects.get().name == "Harbor Bakery"

@@ -7,7 +7,7 @@ from apps.imports.importers.companies import load_companies
 from apps.imports.importers.order_lines import build_line, index_lines, load_products
 from apps.imports.importers.order_matching import StoredOrders
 from apps.imports.importers.order_updates import FIELD_BY_COLUMN, update_order
-from apps.imports.importers.shared import INSERT_BATCH_SIZE, References
+from apps.imports.importers.shared import References, insert_rows
 from apps.imports.records import Record, RecordError
 from apps.imports.report import Report
 from apps.orders.models import Order, OrderLine
@@ -37,8 +37,8 @@ class OrderImporter:
                     new_lines += lines
                     report.add_creation(record, describe_order(order, line_count=len(lines)))
 
-        Order.objects.bulk_create(new_orders, INSERT_BATCH_SIZE)
-        OrderLine.objects.bulk_create(new_lines, INSERT_BATCH_SIZE)
+        insert_rows(Order, new_orders)
+        insert_rows(OrderLine, new_lines)
         refresh_order_summaries(order_ids=[*changed_ids, *(order.id for order in new_orders)])
         self.publish_new_orders(new_orders)
 

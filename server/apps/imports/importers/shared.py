@@ -1,14 +1,14 @@
 from collections.abc import Iterable, Mapping
 from typing import Any, Generic
 
+from django.db import connection
 from django.db.models import Model, QuerySet
+from psycopg import sql
 
 from apps.common.errors import ModelT
 from apps.imports.diffs import Diff, describe_value
 from apps.imports.records import Record, RecordError
 from apps.orders.models import Order, Shipment
-
-INSERT_BATCH_SIZE = 1000
 
 
 class References(Generic[ModelT]):
@@ -37,6 +37,22 @@ class References(Generic[ModelT]):
 
 def list_lines(records: Iterable[Record]) -> list[Record]:
     return [line for record in records for line in record.lines or ()]
+
+
+def insert_rows(model: type[Model], instances: Iterable[Model]) -> None:
+    """Insert with COPY: `bulk_create` spends half of a large import on building its SQL."""
+    fields = model._meta.concrete_fields
+    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
+        sql.Identifier(model._meta.db_table),
+        sql.SQL(", ").join(sql.Identifier(field.column) for field in fields),
+    )
+    with (
+        connection.wrap_database_errors,
+        connection.cursor() as cursor,
+        cursor.copy(statement) as copy,
+    ):
+        for instance in instances:
+            copy.write_row([getattr(instance, field.attname) for field in fields])
 
 
 def save_fields(instance: Model, values: Mapping[str, Any]) -> None:

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from apps.imports.diffs import Diff, select_fields
 from apps.imports.importers.order_matching import StoredOrders
-from apps.imports.importers.shared import INSERT_BATCH_SIZE, save_fields
+from apps.imports.importers.shared import insert_rows, save_fields
 from apps.imports.importers.shipment_lines import plan_shipment_lines
 from apps.imports.importers.shipment_updates import FIELD_BY_COLUMN, update_shipment
 from apps.imports.reading.dates import DEFAULT_TIME
@@ -57,8 +57,8 @@ def import_shipments(
                     save_fields(shipment, {"erp_eta": shipment.eta})
                 report.add_creation(record, f"Order {order.number}, by {shipment.mode}")
 
-    Shipment.objects.bulk_create(new_shipments, INSERT_BATCH_SIZE)
-    ShipmentLine.objects.bulk_create(new_lines, INSERT_BATCH_SIZE)
+    insert_rows(Shipment, new_shipments)
+    insert_rows(ShipmentLine, new_lines)
     refresh_order_summaries(order_ids={shipment.order_id for shipment in new_shipments})
 
 
