@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { Composer } from '../../containers/thread/Composer';
+import { MessageList } from '../../containers/thread/MessageList';
+import { useChatActions, useChatThread, useReadReceipt, useTypingUserName } from '../../hooks/chat';
+import { useCurrentUser } from '../../hooks/me';
+import { t } from '../../i18n';
+import type { ChatHistory } from '../../types/chat';
+import type { Counterpart } from './getCounterpart';
+import { OlderMessagesStatus } from './OlderMessagesStatus';
+
+interface ChatThreadProps {
+  companyId: string;
+  history: ChatHistory;
+  counterpart: Counterpart;
+}
+
+export function ChatThread({ companyId, history, counterpart }: ChatThreadProps): ReactElement {
+  const user = useCurrentUser();
+  const { messages, olderMessages } = useChatThread(companyId, history);
+  const { sendMessage, retryMessage, deleteMessage, sendTyping } = useChatActions(companyId);
+  const typingUserName = useTypingUserName(companyId);
+  useReadReceipt(companyId, history, useIsFocused());
+
+  // The header already names a customer's manager.
+  const showsAuthorNames = messages.some(
+    ({ author }) => author.id !== user.id && author.id !== user.manager?.id,
+  );
+
+  return (
+    <>
+      {!!counterpart.notice && messages.length > 0 && (
+        <Banner icon="information-circle-outline" tone="blue" message={counterpart.notice} />
+      )}
+      {messages.length > 0 || typingUserName ? (
+        <MessageList
+          messages={messages}
+          showsAuthorNames={showsAuthorNames}
+          typingUserName={typingUserName}
+          header={<OlderMessagesStatus {...olderMessages} />}
+          onOldestReached={olderMessages.status === 'available' ? olderMessages.load : undefined}
+          onRetry={retryMessage}
+          onDelete={deleteMessage}
+        />
+      ) : (
+        <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.empty}>
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('chat.empty.title')}
+            hint={counterpart.emptyHint}
+          />
+        </ScrollView>
+      )}
+      <Composer
+        isBodyOptional
+        draftKey={`chat:${companyId}`}
+        onTyping={sendTyping}
+        onSend={(content, clearDraft) => {
+          sendMessage(content);
+          clearDraft();
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+});
