@@ -6,7 +6,7 @@ import { Card, Group } from './Card';
 
 const ROW_KEYS = [0, 1, 2, 3];
 
-export type SkeletonVariant = 'cards' | 'rows' | 'detail';
+export type SkeletonVariant = 'cards' | 'rows' | 'detail' | 'thread';
 
 function Bar({ width, height = 12 }: { width: DimensionValue; height?: number }): ReactElement {
   return <View style={[styles.bar, { width, height }]} />;
@@ -23,6 +23,18 @@ function TextLines(): ReactElement {
 
 /** Static placeholder shapes for content that is loading. */
 export function Skeleton({ variant }: { variant: SkeletonVariant }): ReactElement {
+  if (variant === 'thread') {
+    return (
+      <View style={styles.thread}>
+        {ROW_KEYS.map((key) => (
+          <Card key={key} style={[styles.bubble, key % 2 === 1 && styles.ownBubble]}>
+            <TextLines />
+          </Card>
+        ))}
+      </View>
+    );
+  }
+
   if (variant === 'cards') {
     return (
       <View style={styles.stack}>
@@ -60,6 +72,9 @@ export function Skeleton({ variant }: { variant: SkeletonVariant }): ReactElemen
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thread: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm },
+  bubble: { width: '70%', flexDirection: 'row' },
+  ownBubble: { alignSelf: 'flex-end' },
   row: { flexDirection: 'row', padding: spacing.lg },
   lines: { flex: 1, gap: spacing.md },
   bar: { borderRadius: radii.pill, backgroundColor: colors.border },
