@@ -12,6 +12,7 @@ import { DialogHost } from './src/components/DialogHost';
 import { ToastHost } from './src/components/ToastHost';
 import { fontAssets } from './src/constants/fontAssets';
 import { ServicesProvider } from './src/context/ServicesContext';
+import { useChatSync } from './src/hooks/chatSync';
 import { useDownloadSync } from './src/hooks/downloads';
 import { useMe } from './src/hooks/me';
 import { useSignedInEffect } from './src/hooks/session';
@@ -30,6 +31,7 @@ function startRoutedPush(services: Services): () => void {
 /** Keeps the user and their data current. */
 function UserSync(): null {
   useMe();
+  useChatSync();
   useDownloadSync();
   useSignedInEffect(startRoutedPush);
   return null;

@@ -18,7 +18,10 @@ function useConversationsQuery<Data>(
 
 /** Ignores case and combining accents. */
 function normalizeName(name: string): string {
-  return name.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase();
+  return name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
 }
 
 function sumUnreadCounts(conversations: Conversation[]): number {

@@ -14,7 +14,11 @@ export function OlderMessagesStatus({ status, load }: OlderMessages): ReactEleme
       {status === 'loading' ? (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
       ) : (
-        <Button variant="text" label={t('chat.loadOlder')} onPress={() => checkOnline() && load()} />
+        <Button
+          variant="text"
+          label={t('chat.loadOlder')}
+          onPress={() => checkOnline() && load()}
+        />
       )}
     </View>
   );

@@ -19,7 +19,11 @@ export function getHistory(queryClient: QueryClient, companyId: string): ChatHis
 /** Frames and responses can arrive in any order, so a read position never decreases. */
 export function mergeIntoHistory(
   history: ChatHistory,
-  { messages = [], readSequenceNumber = 0, counterpartReadSequenceNumber = 0 }: Partial<ChatHistory>,
+  {
+    messages = [],
+    readSequenceNumber = 0,
+    counterpartReadSequenceNumber = 0,
+  }: Partial<ChatHistory>,
 ): ChatHistory {
   return {
     messages: joinMessages(history.messages, messages).slice(-MAX_CACHED_MESSAGE_COUNT),
