@@ -14,12 +14,28 @@ interface GroupItemProps {
   children: ReactNode;
   isFirst: boolean;
   isLast: boolean;
+  /** Whether a hairline separates this row from the next. */
+  hasDivider?: boolean;
 }
 
 /** One row's share of a group's surface, so that a virtualized list can render rows separately. */
-export function GroupItem({ children, isFirst, isLast }: GroupItemProps): ReactElement {
+export function GroupItem({
+  children,
+  isFirst,
+  isLast,
+  hasDivider = true,
+}: GroupItemProps): ReactElement {
   return (
-    <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+    <View
+      style={[
+        styles.item,
+        isFirst && styles.first,
+        isLast && styles.last,
+        !isLast && !hasDivider && styles.undivided,
+      ]}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -47,5 +63,6 @@ const styles = StyleSheet.create({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  undivided: { borderBottomWidth: 0 },
   padded: { padding: sizes.rowPadding },
 });
