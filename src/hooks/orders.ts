@@ -1,7 +1,8 @@
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useApi, useServices } from '../context/ServicesContext';
+import { t } from '../i18n';
 import { hasErrorStatus } from '../services/api/apiError';
 import {
   changeOrderEta,
@@ -21,6 +22,7 @@ import type {
   OrderStatusChange,
   OrderSummary,
 } from '../types/orders';
+import { showSuccessToast } from '../utils/toast';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useCursorQuery, type CursorQueryResult } from './useCursorQuery';
 
@@ -48,6 +50,11 @@ export function useCachedOrderSummary(orderId: string): OrderSummary | undefined
   return useMemo(() => findOrderSummary(queryClient, orderId), [queryClient, orderId]);
 }
 
+/** A 404 or 409 response to a write means that the cached order is out of date. */
+function refreshAfterConflict(queryClient: QueryClient, error: Error): void {
+  if (hasErrorStatus(error, 404, 409)) invalidateResource(queryClient, 'order');
+}
+
 function useOrderUpdate<Change>(
   mutationFn: (change: Change) => Promise<OrderDetail>,
 ): ApiMutation<OrderDetail, Change> {
@@ -55,10 +62,7 @@ function useOrderUpdate<Change>(
   return useApiMutation({
     mutationFn,
     onSuccess: (order) => storeOrder(queryClient, order),
-    onError(error) {
-      // A 409 means that the cached order is out of date.
-      if (hasErrorStatus(error, 409)) invalidateResource(queryClient, 'order');
-    },
+    onError: (error) => refreshAfterConflict(queryClient, error),
   });
 }
 
@@ -73,12 +77,19 @@ export function useChangeOrderEta(orderId: string): ApiMutation<OrderDetail, Ord
 }
 
 /** For a write that does not return the order. It stays pending until the order is refetched. */
-function useOrderAction(orderId: string, mutationFn: () => Promise<void>): ApiMutation<void> {
+function useOrderAction(
+  orderId: string,
+  successMessage: string,
+  mutationFn: () => Promise<void>,
+): ApiMutation<void> {
   const { queryClient } = useServices();
   return useApiMutation({
     mutationFn,
     errorDisplay: 'toast',
+    onError: (error) => refreshAfterConflict(queryClient, error),
     onSuccess() {
+      // Shown here because the refetch can unmount the row that submitted the write.
+      showSuccessToast(successMessage);
       invalidateResource(queryClient, 'order');
       const queryKey = orderKeys.detail(orderId);
       return queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
@@ -88,15 +99,19 @@ function useOrderAction(orderId: string, mutationFn: () => Promise<void>): ApiMu
 
 export function useDeliverShipment(orderId: string, shipmentId: string): ApiMutation<void> {
   const api = useApi();
-  return useOrderAction(orderId, () => deliverShipment(api, shipmentId));
+  return useOrderAction(orderId, t('orders.shipments.delivered'), () =>
+    deliverShipment(api, shipmentId),
+  );
 }
 
 export function useVoidShipment(orderId: string, shipmentId: string): ApiMutation<void> {
   const api = useApi();
-  return useOrderAction(orderId, () => voidShipment(api, shipmentId));
+  return useOrderAction(orderId, t('orders.shipments.voided'), () => voidShipment(api, shipmentId));
 }
 
 export function useWithdrawDocument(orderId: string, documentId: string): ApiMutation<void> {
   const api = useApi();
-  return useOrderAction(orderId, () => withdrawDocument(api, orderId, documentId));
+  return useOrderAction(orderId, t('orders.documents.withdrawn'), () =>
+    withdrawDocument(api, orderId, documentId),
+  );
 }

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { t } from '../../../i18n';
+import type { OrderLine, ShipmentLine } from '../../../types/orders';
+import { formatQuantity, joinDetails } from '../../../utils/format';
+
+function formatLots(line: OrderLine, shipmentLines: ShipmentLine[]): string | undefined {
+  const lotNumbers = shipmentLines
+    .filter(({ orderLineId }) => orderLineId === line.id)
+    .flatMap(({ lotNumber }) => lotNumber ?? []);
+  const [lot, ...otherLots] = new Set(lotNumbers);
+  if (otherLots.length > 0) return t('orders.lots', { lots: [lot, ...otherLots].join(', ') });
+  return lot && t('orders.lot', { lot });
+}
+
+function formatShippedQuantity({ shippedQuantity, quantity }: OrderLine): string {
+  if (shippedQuantity === null) return t('orders.items.notShipped');
+  if (shippedQuantity === quantity) return t('orders.items.allShipped');
+  return t('orders.items.partlyShipped', { shipped: shippedQuantity, ordered: quantity });
+}
+
+interface ItemRowProps {
+  line: OrderLine;
+  /** The lines of all the order's shipments. */
+  shipmentLines: ShipmentLine[];
+}
+
+export function ItemRow({ line, shipmentLines }: ItemRowProps): ReactElement {
+  const navigation = useNavigation();
+  const lots = formatLots(line, shipmentLines);
+  const openProduct = (): void =>
+    navigation.navigate('ProductDetail', { productId: line.productId });
+
+  return (
+    <ListRow
+      title={line.productName}
+      subtitle={joinDetails(
+        line.productCode,
+        shipmentLines.length > 0 && formatShippedQuantity(line),
+      )}
+      right={
+        <Text variant="bodyStrong" align="right" isTabular style={styles.quantity}>
+          {formatQuantity(line.quantity, line.unit)}
+        </Text>
+      }
+      onPress={line.isProductArchived ? undefined : openProduct}
+    >
+      {!!lots && <Text variant="caption">{lots}</Text>}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  quantity: { maxWidth: '45%' },
+});
