@@ -63,6 +63,11 @@ export function formatShortMonth(value: DateInput): string {
   return formatInDeviceLocale(value, { month: 'short' });
 }
 
+/** "T" */
+export function formatWeekdayInitial(value: DateInput): string {
+  return formatInDeviceLocale(value, { weekday: 'narrow' });
+}
+
 /** "08:42" or "8:42 AM", following the device's clock setting. */
 export function formatTime(value: DateInput): string {
   const { uses24hourClock } = getCalendars()[0];

@@ -1,16 +1,72 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { QueryView } from '../../containers/QueryView';
 import { StackHeader } from '../../containers/StackHeader';
 import { TabHeader } from '../../containers/TabHeader';
+import { useRefreshControl } from '../../containers/useRefreshControl';
+import { useCalendarMonth } from '../../hooks/calendar';
 import { useCurrentUser } from '../../hooks/me';
 import { t } from '../../i18n';
+import { groupEventsByDate } from '../../utils/calendarEvents';
+import { toCalendarDate } from '../../utils/dates';
+import { DayEvents } from './DayEvents';
+import { MonthPanel } from './MonthPanel';
+import { getMonthStart } from './months';
 
+/** A stack screen for customers and a tab for managers. */
 export function CalendarScreen(): ReactElement {
-  const RoleHeader = useCurrentUser().role === 'manager' ? TabHeader : StackHeader;
+  const navigation = useNavigation();
+  const isManager = useCurrentUser().role === 'manager';
+  const [selectedDate, setSelectedDate] = useState(() => toCalendarDate(new Date()));
+  const query = useCalendarMonth(getMonthStart(selectedDate));
+  const refreshControl = useRefreshControl(query);
+  const eventsByDate = useMemo(() => groupEventsByDate(query.data ?? []), [query.data]);
+
+  const RoleHeader = isManager ? TabHeader : StackHeader;
+  const selection = { eventsByDate, selectedDate, onSelectDate: setSelectedDate };
   return (
     <Screen>
-      <RoleHeader title={t('common.navigation.calendar')} />
+      <RoleHeader
+        title={t('common.navigation.calendar')}
+        right={
+          <>
+            <Button
+              variant="text"
+              label={t('common.dates.today')}
+              onPress={() => setSelectedDate(toCalendarDate(new Date()))}
+            />
+            {isManager && (
+              <IconButton
+                icon="add"
+                color="accent"
+                iconSize={28}
+                accessibilityLabel={t('calendar.newMeeting')}
+                onPress={() => navigation.navigate('MeetingForm', { date: selectedDate })}
+              />
+            )}
+          </>
+        }
+      />
+      <ScrollBody
+        hero={<MonthPanel {...selection} />}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      >
+        {/* Below the grid, so that a month's banner or error never moves the days. */}
+        <QueryView query={query} skeleton="rows">
+          {() => <DayEvents {...selection} />}
+        </QueryView>
+      </ScrollBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 0, padding: 0, paddingBottom: 0 },
+});
