@@ -17,6 +17,7 @@ from apps.accounts.sockets import Frame, SocketName, get_group_name
 from apps.accounts.tokens import decode_token
 from apps.common.errors import ApplicationError
 from apps.common.exception_handlers import build_error_body, convert_validation_error
+from apps.common.json import encode_json
 from apps.common.limits import MAX_FRAME_BYTES
 
 logger = logging.getLogger(__name__)
@@ -93,15 +94,15 @@ class UserConsumer(AsyncWebsocketConsumer):
         except ApplicationError as error:
             await self.send_error(error, frame)
 
-    async def deliver_frame(self, event: dict[str, Frame]) -> None:
-        frame = event["frame"]
+    async def deliver_frame(self, event: dict[str, bytes]) -> None:
+        frame = orjson.loads(event["frame_json"])
         if self.sign_in_id is None:
             return
         if await self.run_as_user(lambda user: self.can_receive(user, frame)):
             await self.send_frame(frame)
 
     async def send_frame(self, frame: Frame) -> None:
-        await self.send(text_data=orjson.dumps(frame).decode())
+        await self.send(text_data=encode_json(frame).decode())
 
     async def send_error(self, error: ApplicationError, refused_frame: Frame) -> None:
         error_frame = {"type": "error", **build_error_body(error)}

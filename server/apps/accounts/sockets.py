@@ -6,6 +6,8 @@ from uuid import UUID
 
 from channels.layers import get_channel_layer
 
+from apps.common.json import encode_json
+
 SocketName = Literal["push", "chat"]
 Frame = dict[str, Any]
 
@@ -20,7 +22,6 @@ async def send_frame_to_users(
     """Send `frame` to each open socket of `user_ids`. Raises while Redis is unavailable."""
     channel_layer = get_channel_layer()
     assert channel_layer is not None  # noqa: S101
+    event = {"type": "deliver_frame", "frame_json": encode_json(frame)}
     for user_id in user_ids:
-        await channel_layer.group_send(
-            get_group_name(socket_name, user_id), {"type": "deliver_frame", "frame": frame}
-        )
+        await channel_layer.group_send(get_group_name(socket_name, user_id), event)

@@ -1,44 +1,80 @@
-"""Refuses oversized requests before Django, which reads a whole body before authentication."""
+"""Refuses an oversized request by its headers, before Django reads the body."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterable
+from http import HTTPStatus
 from typing import Any
-
-import orjson
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from apps.common import limits
+from apps.common.errors import ApplicationError
+from apps.common.exception_handlers import build_error_body
+from apps.common.json import encode_json
 
 AsgiApplication = Callable[[Any, Any, Any], Awaitable[None]]
 
 
-def get_size_limit(path: str, content_type: bytes) -> tuple[int, str]:
+class LengthRequiredError(ApplicationError):
+    status_code = 411
+
+
+class RequestTooLargeError(ApplicationError):
+    status_code = 413
+
+
+def get_size_limit(path: str, content_type: str) -> tuple[int, str]:
     """Return the largest accepted body in bytes, and the message for a larger one."""
     if path.startswith("/admin/"):
         megabytes = limits.MAX_PORTAL_BODY_BYTES // limits.MEBIBYTE
         return limits.MAX_PORTAL_BODY_BYTES, f"A form and its files can be at most {megabytes} MB."
-    if content_type.startswith(b"multipart/"):
+    if content_type.startswith("multipart/"):
         megabytes = limits.MAX_UPLOAD_BYTES // limits.MEBIBYTE
         return limits.MAX_MULTIPART_BODY_BYTES, f"A file can be at most {megabytes} MB."
     megabytes = limits.MAX_JSON_BODY_BYTES // limits.MEBIBYTE
     return limits.MAX_JSON_BODY_BYTES, f"A request can be at most {megabytes} MB."
 
 
-async def send_error(send: Any, *, status: int, code: str, message: str) -> None:
-    body = orjson.dumps({"code": code, "message": message})
-    headers = [(b"content-type", b"application/json"), (b"content-length", b"%d" % len(body))]
-    await send({"type": "http.response.start", "status": status, "headers": headers})
-    await send({"type": "http.response.body", "body": body})
+def find_body_error(
+    *, path: str, content_type: str, content_length: str, is_chunked: bool
+) -> ApplicationError | None:
+    if is_chunked:
+        return LengthRequiredError("length_required", "The request needs a Content-Length header.")
+    max_bytes, message = get_size_limit(path, content_type)
+    if int(content_length or 0) > max_bytes:
+        return RequestTooLargeError("request_too_large", message)
+    return None
 
 
-def limit_request_body(application: AsgiApplication) -> AsgiApplication:
+def limit_asgi_body(application: AsgiApplication) -> AsgiApplication:
     async def handle_request(scope: Any, receive: Any, send: Any) -> None:
         headers = dict(scope["headers"])
-        max_bytes, message = get_size_limit(scope["path"], headers.get(b"content-type", b""))
-        if b"transfer-encoding" in headers:
-            message = "The request needs a Content-Length header."
-            await send_error(send, status=411, code="length_required", message=message)
-        elif int(headers.get(b"content-length", 0)) > max_bytes:
-            await send_error(send, status=413, code="request_too_large", message=message)
-        else:
+        error = find_body_error(
+            path=scope["path"],
+            content_type=headers.get(b"content-type", b"").decode("latin-1"),
+            content_length=headers.get(b"content-length", b"").decode("latin-1"),
+            is_chunked=b"transfer-encoding" in headers,
+        )
+        if error is None:
             await application(scope, receive, send)
+            return
+        start = {"status": error.status_code, "headers": [(b"content-type", b"application/json")]}
+        await send({"type": "http.response.start", **start})
+        await send({"type": "http.response.body", "body": encode_json(build_error_body(error))})
+
+    return handle_request
+
+
+def limit_wsgi_body(application: WSGIApplication) -> WSGIApplication:
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        error = find_body_error(
+            path=environ["PATH_INFO"],
+            content_type=environ.get("CONTENT_TYPE", ""),
+            content_length=environ.get("CONTENT_LENGTH", ""),
+            is_chunked="HTTP_TRANSFER_ENCODING" in environ,
+        )
+        if error is None:
+            return application(environ, start_response)
+        status = HTTPStatus(error.status_code)
+        start_response(f"{status.value} {status.phrase}", [("Content-Type", "application/json")])
+        return [encode_json(build_error_body(error))]
 
     return handle_request

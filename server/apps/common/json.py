@@ -9,6 +9,10 @@ from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 
 
+def encode_json(data: Any) -> bytes:
+    return orjson.dumps(data, option=orjson.OPT_UTC_Z)
+
+
 class JsonParser(BaseParser):
     media_type = "application/json"
 
@@ -35,7 +39,7 @@ class JsonRenderer(BaseRenderer):
         accepted_media_type: str | None = None,
         renderer_context: Mapping[str, Any] | None = None,
     ) -> bytes:
-        return b"" if data is None else orjson.dumps(data, option=orjson.OPT_UTC_Z)
+        return b"" if data is None else encode_json(data)
 
 
 class JsonOnlyNegotiation(DefaultContentNegotiation):

@@ -18,7 +18,7 @@ DELIVERY_BATCH_SIZE = 500
 
 async def publish_notifications(notifications: list[Notification]) -> None:
     for notification in notifications:
-        frame = dict(NotificationFrameSerializer(notification).data)
+        frame = NotificationFrameSerializer(notification).data
         await send_frame_to_users("push", [notification.user_id], frame)
 
 

@@ -3,6 +3,9 @@ from contextlib import closing
 from http.client import HTTPConnection
 
 import pytest
+from werkzeug.test import Client
+
+from config import wsgi
 
 
 def send_headers_only(address, path, headers):
@@ -31,3 +34,9 @@ def test_chunked_body_is_refused(running_server):
     error = send_headers_only(running_server, "/attachments", {"Transfer-Encoding": "chunked"})
 
     assert error["code"] == "length_required"
+
+
+def test_wsgi_application_refuses_oversized_body():
+    response = Client(wsgi.application).post("/auth/login", json="x" * 2_000_000)
+
+    assert (response.status_code, response.json["code"]) == (413, "request_too_large")
