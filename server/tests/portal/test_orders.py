@@ -165,3 +165,23 @@ def test_download_serves_document(portal, order):
     response = portal.get(build_url("orders_order_download_document", order, document))
 
     assert response.getvalue() == PDF_BYTES
+
+
+def test_shipment_form_submitted_twice_creates_one_shipment(portal, order):
+    url = build_url("orders_order_add_shipment", order)
+    fields = {"mode": "truck", "client_id": portal.get(url).context["form"]["client_id"].value()}
+
+    portal.post(url, fields)
+    portal.post(url, fields)
+
+    assert Shipment.objects.count() == 1
+
+
+def test_line_correction_is_logged_with_both_quantities(portal, order):
+    line = OrderLineFactory(order=order, line_number=1, quantity=Decimal("12.5"))
+    fields = {"quantity": "13", "unit": "t"}
+
+    portal.post(build_url("orders_order_correct_line", order, line), fields)
+
+    history = portal.get(build_url("orders_order_history", order))
+    assert "Line 1 changed from 12.5 t to 13 t" in history.text

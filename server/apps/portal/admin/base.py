@@ -27,6 +27,7 @@ class PortalAdmin(ModelAdmin):
     # Shown while the list has no rows.
     empty_hint = "Add one, or import a file of them."
 
+    object_history_template = "portal/history.html"
     list_per_page = 50
     show_full_result_count = False
     show_facets = admin.ShowFacets.NEVER
@@ -65,6 +66,8 @@ class LargeTableAdmin(PortalAdmin):
 
     paginator = InfinitePaginator
     list_disable_select_all = True
+    # Only the default ordering has an index under every filter.
+    sortable_by = ()
     search_fields = ("search_text",)
 
     def get_search_results(

@@ -24,7 +24,7 @@ class CompanyAdmin(PortalAdmin):
     list_display = ("name", "customer_number", "industry", "render_manager")
     list_select_related = ("manager",)
     list_filter = (ManagerFilter,)
-    ordering = ("name", "customer_number")
+    ordering = ("name",)
     search_fields = ("name", "customer_number")
     search_help_text = "Name or customer number"
     actions = ("reassign_companies",)

@@ -24,6 +24,7 @@ class DeletionRequestAdmin(PortalAdmin):
     list_select_related = ("user__company",)
     list_filter = (StatusFilter,)
     ordering = (F("completed_at").desc(nulls_first=True), "created_at")
+    sortable_by = ()
     search_fields = ("user__name", "user__email")
     search_help_text = "Name or email"
     empty_hint = "A request appears here when someone asks for it in the app."

@@ -49,7 +49,6 @@ class OrderAdmin(LargeTableAdmin):
     list_filter = (StatusFilter, ProblemFilter, COMPANY_FILTER)
     list_filter_submit = True
     ordering = ("-order_date", "-created_at", "-id")
-    sortable_by = ("number",)
     search_help_text = "Number, PO, product, shipment or lot"
     empty_hint = "Orders come from an import, from your ERP or from customers in the app."
 

@@ -44,7 +44,6 @@ class ProductAdmin(LargeTableAdmin):
     list_display = ("name", "code", "get_form_name", "format_industries", "render_status")
     list_filter = (ArchiveFilter,)
     ordering = ("sort_name", "code")
-    sortable_by = ("code",)
     search_help_text = "Name, code or search term"
     actions = ("archive_products", "restore_products")
 

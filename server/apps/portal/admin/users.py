@@ -43,7 +43,7 @@ class UserAdmin(PortalAdmin):
     list_select_related = ("company",)
     list_filter = (StatusFilter, RoleFilter, COMPANY_FILTER)
     list_filter_submit = True
-    ordering = ("name", "email")
+    ordering = ("name",)
     search_fields = ("name", "email", "company__name")
     search_help_text = "Name, email or company"
     actions = ("send_invitations",)

@@ -42,7 +42,9 @@ class UserForm(forms.ModelForm[User]):
         model = User
         fields = ["name", "email", "role", "company"]
         widgets = {"company": build_autocomplete(User.company.field)}
-        help_texts = {"company": "For customers only."}
+        help_texts = {
+            "company": "A customer needs one. Account managers and administrators have none."
+        }
         error_messages = {"email": {"unique": "Another user has this email."}}
 
     def clean_email(self) -> str:

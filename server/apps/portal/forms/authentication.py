@@ -9,7 +9,7 @@ from apps.common.errors import ApplicationError
 
 
 class SignInForm(AuthenticationForm):
-    username = forms.EmailField(  # type: ignore[assignment]
+    username = forms.EmailField(
         widget=forms.EmailInput({"autocomplete": "username", "autofocus": True})
     )
 

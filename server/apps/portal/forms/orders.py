@@ -1,5 +1,6 @@
 from decimal import Decimal
 from typing import Any
+from uuid import uuid4
 
 from django import forms
 
@@ -26,6 +27,13 @@ class NoteField(forms.CharField):
             widget=forms.Textarea({"rows": 2}),
             help_text="The customer sees this in the order's history.",
         )
+
+
+class ClientIdField(forms.CharField):
+    """Identifies one rendering of a form, so that submitting it twice creates one record."""
+
+    def __init__(self) -> None:
+        super().__init__(max_length=64, required=False, initial=uuid4, widget=forms.HiddenInput)
 
 
 class NoteForm(forms.Form):
@@ -56,11 +64,12 @@ class EtaForm(forms.Form):
 
 
 class OrderLineForm(forms.Form):
-    quantity = QuantityField(help_text="It is shown as you enter it: 12.500 stays 12.500.")
+    quantity = QuantityField(help_text="Shown as entered, such as 12.500.")
     unit = forms.ChoiceField(choices=Unit.choices)
 
 
 class DocumentForm(FileForm):
+    client_id = ClientIdField()
     kind = forms.ChoiceField(choices=DocumentKind.choices)
     title = forms.CharField(
         max_length=200, required=False, help_text="Leave it empty to use the kind."

@@ -4,7 +4,7 @@ from django import forms
 
 from apps.orders.models import Order, Shipment, ShipmentMode
 from apps.orders.quantities import format_quantity
-from apps.portal.forms.orders import NoteField, QuantityField
+from apps.portal.forms.orders import ClientIdField, NoteField, QuantityField
 from apps.portal.forms.widgets import Column, DateInput, RowsWidget
 
 
@@ -51,6 +51,10 @@ class ShipmentForm(forms.Form):
             Column("best_before", "Best before", "date"),
         ]
         self.fields["lines"].widget = RowsWidget(columns, add_label="Add item")
+
+
+class NewShipmentForm(ShipmentForm):
+    client_id = ClientIdField()
 
 
 class ShipmentCorrectionForm(ShipmentForm):

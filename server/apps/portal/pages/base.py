@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from copy import copy
 from functools import cached_property
 from typing import Any, Generic, TypeVar, cast
@@ -83,7 +84,7 @@ class FormPage(FormView[Any], Page):
 
 
 class RecordFormPage(FormPage, RecordPage[ModelT]):
-    """Changes a record, adds `title` to its log and returns to its page."""
+    """Changes a record, logs the change and returns to its page."""
 
     def get_form_kwargs(self) -> dict[str, Any]:
         kwargs = super().get_form_kwargs()
@@ -95,8 +96,11 @@ class RecordFormPage(FormPage, RecordPage[ModelT]):
     def get_return_url(self) -> str:
         return get_page_url(self.record)
 
+    def describe_change(self) -> str:
+        return self.title
+
     def build_success_response(self) -> HttpResponse:
-        log_change(user=self.administrator, records=[self.record], message=self.title)
+        log_change(user=self.administrator, records=[self.record], message=self.describe_change())
         return super().build_success_response()
 
 
@@ -119,6 +123,6 @@ class AddPage(FormPage, Generic[ModelT]):
         return redirect(get_page_url(self.record))
 
 
-def log_change(*, user: User, records: Any, message: str) -> None:
+def log_change(*, user: User, records: Sequence[Model], message: str) -> None:
     """Add `message` to the History page of each of `records`."""
-    LogEntry.objects.log_actions(user.pk, records, CHANGE, message)  # type: ignore[arg-type]
+    LogEntry.objects.log_actions(user.pk, records, CHANGE, message)

@@ -79,3 +79,10 @@ class CorrectOrderLinePage(OrderPage):
 
     def save(self, form: OrderLineForm) -> None:
         correct_order_line(line=self.item, **form.cleaned_data)
+
+    def describe_change(self) -> str:
+        previous, current = self.item, OrderLine.objects.get(id=self.item.id)
+        return (
+            f"Line {current.line_number} changed from {format_quantity(previous.quantity)} "
+            f"{previous.unit} to {format_quantity(current.quantity)} {current.unit}"
+        )

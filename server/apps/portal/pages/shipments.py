@@ -12,7 +12,7 @@ from apps.orders.services.shipments import (
     void_shipment,
 )
 from apps.portal.forms.orders import NoteForm
-from apps.portal.forms.shipments import ShipmentCorrectionForm, ShipmentForm
+from apps.portal.forms.shipments import NewShipmentForm, ShipmentCorrectionForm
 from apps.portal.pages.orders import OrderPage
 
 
@@ -20,7 +20,7 @@ class AddShipmentPage(OrderPage):
     template_name = "portal/order/shipment_form.html"
     title = submit_label = "Add shipment"
     description = "The customer is notified. The order's status stays as it is."
-    form_class = ShipmentForm
+    form_class = NewShipmentForm
     success_message = "The shipment is added."
 
     def get_initial(self) -> dict[str, Any]:
@@ -29,7 +29,7 @@ class AddShipmentPage(OrderPage):
     def get_form_kwargs(self) -> dict[str, Any]:
         return {**super().get_form_kwargs(), "order": self.record}
 
-    def save(self, form: ShipmentForm) -> None:
+    def save(self, form: NewShipmentForm) -> None:
         create_shipment(order=self.record, actor=self.administrator, **form.cleaned_data)
 
 

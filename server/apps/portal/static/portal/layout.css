@@ -66,3 +66,9 @@
 .portal-pill[data-status='in_transit'] { background: #e0f2fe; color: #0369a1; }
 .portal-pill:is([data-status='delivered'], [data-status='active'], [data-status='listed'], [data-status='completed']) { background: #dcfce7; color: #166534; }
 .portal-pill[data-status='cancelled'] { background: #fee2e2; color: var(--portal-danger); }
+
+/* Lists: the first column opens the record, and the footer holds the row count. */
+#result_list tbody th a { color: var(--portal-accent); font-weight: 500; }
+#header-inner h1 > .text-subtle { display: none; }
+.portal-account { padding: 12px 24px; border-top: 1px solid var(--portal-border); }
+.portal-account button { cursor: pointer; }

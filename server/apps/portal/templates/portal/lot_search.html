@@ -16,7 +16,7 @@
     {% endif %}
     <p>
       <strong>{{ recipients|length|default:"No" }} compan{{ recipients|length|pluralize:"y,ies" }} received this lot.</strong>
-      {% if not unrecorded_order_count %}Every shipped order has a lot recorded.{% endif %}
+      {% if not unrecorded_order_count %}Every shipped order has at least one lot recorded.{% endif %}
     </p>
     {% for recipient in recipients %}
       <section class="portal-card">

@@ -1,6 +1,9 @@
 {% load portal %}
 <section class="portal-card">
-  <header><h3>History</h3></header>
+  <header>
+    <h3>History</h3>
+    <a class="portal-link" href="{{ order|get_page_url:'history' }}">Portal changes</a>
+  </header>
   {% for event in events %}
     <div>
       <strong>{% if event.to_status %}{{ event.get_to_status_display }}{% elif event.kind == "eta_changed" %}ETA changed{% else %}{{ event.get_kind_display|lower|capfirst }}{% endif %}</strong>

@@ -20,7 +20,7 @@
         {% endif %}
       </div>
       <p class="portal-secondary">
-        {{ shipment.get_mode_display }} {{ shipment.carrier_ref }}
+        {% firstof shipment.carrier_ref shipment.get_mode_display %}
         {% if shipment.destination_name %}to {{ shipment.destination_name }}{% endif %}
         {% if shipment.delivered_at %}· Delivered {{ shipment.delivered_at|date }}{% elif shipment.eta %}· ETA {{ shipment.eta }}{% endif %}
       </p>
