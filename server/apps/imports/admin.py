@@ -27,7 +27,7 @@ class ImportJobAdmin(ModelAdmin):
     list_filter = ("kind", "status")
     list_select_related = ("created_by",)
     list_per_page = 25
-    actions_list = ["open_export_page"]
+    actions_list: Any = ["open_export_page"]
 
     def get_urls(self) -> list[URLPattern]:
         routes: list[tuple[str, Callable[..., Any], str]] = [
@@ -48,7 +48,7 @@ class ImportJobAdmin(ModelAdmin):
     def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
 
-    @action(description="Export", icon="download")
+    @action(description="Export", icon="download")  # type: ignore[operator]
     def open_export_page(self, request: HttpRequest) -> HttpResponse:
         return redirect("admin:imports_importjob_export")
 

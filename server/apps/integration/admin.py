@@ -24,7 +24,7 @@ REVOKE_DIALOG = ActionDialog(
 class ApiKeyAdmin(ModelAdmin):
     list_display = ("name", "prefix", "scope", "show_status", "last_used_at", "created_at")
     actions = ["revoke_selected"]
-    actions_detail = ["revoke_key"]
+    actions_detail: Any = ["revoke_key"]
 
     def get_fields(self, request: HttpRequest, obj: ApiKey | None = None) -> list[Any]:
         return ["name", *self.get_readonly_fields(request, obj)] if obj else ["name", "scope"]
@@ -55,11 +55,11 @@ class ApiKeyAdmin(ModelAdmin):
     def show_status(self, api_key: ApiKey) -> str:
         return "Revoked" if api_key.revoked_at else "Active"
 
-    @action(description="Revoke selected keys")
+    @admin.action(description="Revoke selected keys")
     def revoke_selected(self, request: HttpRequest, queryset: QuerySet[ApiKey]) -> None:
         self.message_user(request, f"Keys revoked: {revoke_api_keys(api_keys=queryset)}.")
 
-    @action(description="Revoke key", icon="key_off", dialog=REVOKE_DIALOG)
+    @action(description="Revoke key", icon="key_off", dialog=REVOKE_DIALOG)  # type: ignore[operator]
     def revoke_key(self, request: HttpRequest, form: Any, object_id: str) -> HttpResponse:
         api_key = self.get_object(request, object_id)
         if api_key is None:

@@ -70,7 +70,7 @@ def compare_status(record: Record, order: Order, diff: Diff) -> str | None:
     if status == order.status:
         return None
     if status not in get_next_statuses(order.status):
-        message = f"{status} is skipped: the order is already {describe_status(order.status)}."
+        message = f"“{status}” is skipped: the order is already {describe_status(order.status)}."
         diff.add_warning(record, "status", message)
         return None
     diff.add_value_change(record, "status", order.status, status)

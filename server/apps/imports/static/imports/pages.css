@@ -37,10 +37,7 @@
   line-height: 2rem;
 }
 .import-progress {
-  accent-color: var(--color-primary-600);
-  display: block;
   margin: 1.25rem 0 0.75rem;
-  width: 100%;
 }
 .import-table {
   margin: -1.5rem;

@@ -12,7 +12,7 @@
     <p class="mb-1">{{ job.get_kind_display }} · {{ job.file_name }}{% if job.report.row_count %} · {{ job.report.row_count|floatformat:"g" }} row{{ job.report.row_count|pluralize }}{% endif %}</p>
     {% if job.is_pending %}
       {% component "unfold/components/title.html" %}{% if job.status == "checking" %}Checking the file{% else %}Importing{% endif %}{% endcomponent %}
-      <progress class="import-progress" max="100" aria-label="Progress" {% if percent %}value="{{ percent }}"{% endif %}></progress>
+      {% component "unfold/components/progress.html" with value=percent|default:1 class="import-progress" %}{% endcomponent %}
       <p role="status">
         {% if is_worker_late %}
           The background worker is busy or unavailable. The file is kept, and starts by itself when the worker is back.
