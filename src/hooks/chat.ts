@@ -12,7 +12,7 @@ import { getLastSequenceNumber, joinMessages } from '../services/chat/messageSeq
 import { TYPING_FRAME_INTERVAL_MS } from '../services/chat/typingTracker';
 import { checkOnline } from '../services/networkToasts';
 import { useChatConnectionStore } from '../stores/chatConnection';
-import { findOutboxMessage, removeOutboxMessage, useChatOutboxStore } from '../stores/chatOutbox';
+import { findOutboxMessage, useChatOutboxStore } from '../stores/chatOutbox';
 import type { ChatHistory, ChatMessage } from '../types/chat';
 import type { MessageContent, ThreadMessage } from '../types/thread';
 import { useIsForeground } from './connectivity';
@@ -81,7 +81,6 @@ export function useChatThread(
 interface ChatActions {
   sendMessage: (content: MessageContent) => void;
   retryMessage: (clientId: string) => void;
-  deleteMessage: (clientId: string) => void;
   sendTyping: () => void;
 }
 
@@ -102,7 +101,6 @@ export function useChatActions(companyId: string): ChatActions {
   return {
     sendMessage: (content) => client.sendMessage(companyId, content),
     retryMessage,
-    deleteMessage: removeOutboxMessage,
     sendTyping,
   };
 }

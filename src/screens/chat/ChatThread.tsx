@@ -9,9 +9,20 @@ import { MessageList } from '../../containers/thread/MessageList';
 import { useChatActions, useChatThread, useReadReceipt, useTypingUserName } from '../../hooks/chat';
 import { useCurrentUser } from '../../hooks/me';
 import { t } from '../../i18n';
+import { removeOutboxMessage } from '../../stores/chatOutbox';
 import type { ChatHistory } from '../../types/chat';
+import { showConfirmDialog } from '../../utils/dialog';
 import type { Counterpart } from './getCounterpart';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
+
+function confirmDeletion(clientId: string): void {
+  void showConfirmDialog({
+    title: t('chat.deleteDialog.title'),
+    message: t('chat.deleteDialog.message'),
+    confirmLabel: t('chat.deleteDialog.confirm'),
+    isDestructive: true,
+  }).then((isConfirmed) => isConfirmed && removeOutboxMessage(clientId));
+}
 
 interface ChatThreadProps {
   companyId: string;
@@ -22,7 +33,7 @@ interface ChatThreadProps {
 export function ChatThread({ companyId, history, counterpart }: ChatThreadProps): ReactElement {
   const user = useCurrentUser();
   const { messages, olderMessages } = useChatThread(companyId, history);
-  const { sendMessage, retryMessage, deleteMessage, sendTyping } = useChatActions(companyId);
+  const { sendMessage, retryMessage, sendTyping } = useChatActions(companyId);
   const typingUserName = useTypingUserName(companyId);
   useReadReceipt(companyId, history, useIsFocused());
 
@@ -44,7 +55,7 @@ export function ChatThread({ companyId, history, counterpart }: ChatThreadProps)
           header={<OlderMessagesStatus {...olderMessages} />}
           onOldestReached={olderMessages.status === 'available' ? olderMessages.load : undefined}
           onRetry={retryMessage}
-          onDelete={deleteMessage}
+          onDelete={confirmDeletion}
         />
       ) : (
         <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.empty}>

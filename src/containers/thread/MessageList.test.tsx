@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  COLLEAGUE,
+  createChatMessage,
+  createChatMessages,
+} from '../../../test/support/chatFactories';
+import { renderScreen } from '../../../test/support/render';
+import type { ThreadMessage } from '../../types/thread';
+import { MessageList } from './MessageList';
+
+async function renderMessages(messages: ThreadMessage[]) {
+  await renderScreen(() => <MessageList showsAuthorNames messages={messages} />);
+}
+
+test('mounts a bounded number of rows for 5,000 messages', async () => {
+  await renderMessages(createChatMessages(5000));
+
+  expect(screen.getAllByTestId('message-row').length).toBeLessThan(50);
+});
+
+test('opens at the newest message', async () => {
+  await renderMessages(createChatMessages(5000));
+
+  expect(screen.getByText('Message 5000')).toBeOnTheScreen();
+});
+
+test('shows one separator for the messages of a day', async () => {
+  const at = new Date().toISOString();
+
+  await renderMessages([
+    createChatMessage(1, { at: '2020-01-05T12:00:00Z' }),
+    createChatMessage(2, { at }),
+    createChatMessage(3, { at }),
+  ]);
+
+  expect(screen.getAllByText('Today')).toHaveLength(1);
+});
+
+test('names an author once for consecutive messages', async () => {
+  await renderMessages([
+    createChatMessage(1, { author: COLLEAGUE }),
+    createChatMessage(2, { author: COLLEAGUE }),
+  ]);
+
+  expect(screen.getAllByText('Owen Baptiste')).toHaveLength(1);
+});

@@ -1,0 +1,132 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { NETWORK_ERROR } from '../../../test/support/apiStub';
+import {
+  COLLEAGUE,
+  COMPANY_ID,
+  createChatMessage,
+  createChatMessages,
+  createConversation,
+  CUSTOMER,
+  MANAGER,
+} from '../../../test/support/chatFactories';
+import { createCustomer } from '../../../test/support/factories';
+import { renderChat } from '../../../test/support/renderChat';
+
+test('shows a message once when its frame arrives twice', async () => {
+  const { socket } = await renderChat(createChatMessages(1));
+
+  await socket.receive({ type: 'message', ...createChatMessage(2) });
+  await socket.receive({ type: 'message', ...createChatMessage(2) });
+
+  expect(await screen.findAllByText('Message 2')).toHaveLength(1);
+});
+
+test('catches up when a frame skips a sequence number', async () => {
+  const { socket, setServerMessages } = await renderChat(createChatMessages(1));
+  setServerMessages(createChatMessages(3));
+
+  await socket.receive({ type: 'message', ...createChatMessage(3) });
+
+  expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+});
+
+test('catches up when a pong is ahead of the history', async () => {
+  const { socket, setServerMessages } = await renderChat(createChatMessages(1));
+  setServerMessages(createChatMessages(2));
+
+  await socket.receive({
+    type: 'pong',
+    conversations: [createConversation({ lastSequenceNumber: 2 })],
+  });
+
+  expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+});
+
+test('requests only the missed messages after a reconnection', async () => {
+  const { api, socket, setServerMessages } = await renderChat(createChatMessages(2));
+  setServerMessages(createChatMessages(3));
+
+  await socket.reconnect();
+
+  await screen.findByText('Message 3');
+  expect(api.getRequests('GET /chat').at(-1)?.params).toEqual({ companyId: COMPANY_ID, since: 2 });
+});
+
+test('sends a read frame for the messages on screen', async () => {
+  const { socket } = await renderChat(createChatMessages(2));
+
+  expect(socket.getSentFrames('read')).toEqual([
+    { type: 'read', companyId: COMPANY_ID, sequenceNumber: 2 },
+  ]);
+});
+
+test('sends no read frame in the background', async () => {
+  const { socket } = await renderChat();
+  await act(async () => focusManager.setFocused(false));
+
+  await socket.receive({ type: 'message', ...createChatMessage(1) });
+
+  await screen.findByText('Message 1');
+  expect(socket.getSentFrames('read')).toEqual([]);
+});
+
+test.each([
+  ['Read', MANAGER],
+  ['Sent', COLLEAGUE],
+])('shows "%s" after a read frame from %j', async (status, user) => {
+  const { socket } = await renderChat([createChatMessage(1, { author: CUSTOMER })]);
+
+  await socket.receive({ type: 'read', companyId: COMPANY_ID, user, sequenceNumber: 1 });
+
+  expect(await screen.findByText(status)).toBeOnTheScreen();
+});
+
+test('shows who is typing', async () => {
+  const { socket } = await renderChat();
+
+  await socket.receive({ type: 'typing', companyId: COMPANY_ID, user: MANAGER });
+
+  expect(screen.getByLabelText('Marco Bellini is typing')).toBeOnTheScreen();
+});
+
+test('hides the typing bubble when the message arrives', async () => {
+  const { socket } = await renderChat();
+  await socket.receive({ type: 'typing', companyId: COMPANY_ID, user: MANAGER });
+
+  await socket.receive({ type: 'message', ...createChatMessage(1) });
+
+  await screen.findByText('Message 1');
+  expect(screen.queryByLabelText('Marco Bellini is typing')).toBeNull();
+});
+
+test("names the author of a colleague's message", async () => {
+  await renderChat([createChatMessage(1, { author: COLLEAGUE })]);
+
+  expect(screen.getByText('Owen Baptiste')).toBeOnTheScreen();
+});
+
+test('loads older messages at the end of the list', async () => {
+  await renderChat(createChatMessages(150));
+
+  await fireEventAsync(screen.getByTestId('message-list'), 'endReached');
+
+  await screen.findByRole('button', { name: 'Load earlier messages' });
+  expect(screen.getByTestId('message-list').props.data).toHaveLength(120);
+});
+
+test('offers to load older messages again after a failure', async () => {
+  const { api } = await renderChat(createChatMessages(21));
+  api.setRoutes({ 'GET /chat': NETWORK_ERROR });
+
+  await fireEventAsync(screen.getByTestId('message-list'), 'endReached');
+
+  expect(await screen.findByRole('button', { name: 'Load earlier messages' })).toBeOnTheScreen();
+});
+
+test('tells a customer without a manager that messages will wait', async () => {
+  await renderChat([], { user: createCustomer({ manager: null }) });
+
+  expect(screen.getByText(/waiting for your manager/)).toBeOnTheScreen();
+});
