@@ -116,7 +116,7 @@ test('sends one typing frame for consecutive keystrokes', async () => {
 test('renders no message row while the user types', async () => {
   await renderChat(createChatMessages(5));
   // Each render of a row formats its time.
-  const formatTime = jest.spyOn(dates, 'formatTime');
+  const formatTime = jest.spyOn(dates, 'formatTime').mockClear();
 
   await typeMessage('Hello');
 
@@ -125,7 +125,7 @@ test('renders no message row while the user types', async () => {
 
 test('renders only the new row when a message arrives', async () => {
   const { socket } = await renderChat(createChatMessages(5));
-  const formatTime = jest.spyOn(dates, 'formatTime');
+  const formatTime = jest.spyOn(dates, 'formatTime').mockClear();
 
   await socket.receive({ type: 'message', ...createChatMessage(6) });
 
