@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from '../../components/Banner';
+import { IconBadge } from '../../components/IconBadge';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { VehicleIcon } from '../../components/VehicleIcon';
+import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
+import { t } from '../../i18n';
+import type { Tracking } from '../../services/api/shipments';
+import { formatWeekdayDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/format';
+import { getShipmentName, getStatusPill, isPastDate } from '../../utils/orders';
+import { getCoordinates } from './getCoordinates';
+import { TrackingRow } from './TrackingRow';
+import { formatCoordinates, formatDistance, formatUpdateTime, getStaleWarning } from './trackingText';
+import { useCurrentTime } from './useCurrentTime';
+
+export function TrackingCard({ tracking }: { tracking: Tracking }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const now = useCurrentTime();
+  const { mode, positionAt } = tracking;
+  const eta = tracking.eta ?? tracking.orderEta;
+  const position = getCoordinates(tracking);
+  const destination = getCoordinates(tracking.destination);
+  const staleWarning = positionAt && getStaleWarning(positionAt, now);
+  const vehicleCaption =
+    position && positionAt
+      ? joinDetails(formatUpdateTime(positionAt, now), formatCoordinates(position))
+      : t(`tracking.mode.${mode}`);
+
+  return (
+    <View style={[styles.card, { paddingBottom: insets.bottom }]}>
+      {!!staleWarning && <Banner icon="time-outline" message={staleWarning} />}
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={styles.arrival}>
+          <View accessible style={styles.arrivalTexts}>
+            <Text variant="label">{t('tracking.estimatedArrival')}</Text>
+            <Text variant="title">{eta ? formatWeekdayDate(eta) : t('tracking.etaUnknown')}</Text>
+          </View>
+          <View>
+            {isPastDate(eta) ? (
+              <Pill label={t('tracking.delayed')} tone="orange" />
+            ) : (
+              <Pill {...getStatusPill('in_transit')} />
+            )}
+          </View>
+        </View>
+        <TrackingRow
+          badge={
+            <View style={styles.vehicleBadge}>
+              <VehicleIcon mode={mode} color="accent" />
+            </View>
+          }
+          title={getShipmentName(tracking)}
+          caption={vehicleCaption}
+        />
+        {(tracking.destination.name !== null || destination !== null) && (
+          <TrackingRow
+            badge={<IconBadge icon="location-outline" tone="neutral" />}
+            title={tracking.destination.name ?? t('tracking.destination')}
+            caption={
+              position && destination
+                ? formatDistance(position, destination)
+                : t('tracking.destination')
+            }
+          />
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    maxHeight: '55%',
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.overlay,
+  },
+  content: { gap: spacing.md, padding: sizes.gutter },
+  arrival: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  arrivalTexts: { flex: 1, gap: 2 },
+  vehicleBadge: { padding: 10, borderRadius: radii.pill, backgroundColor: colors.accentTint },
+});
