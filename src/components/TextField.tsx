@@ -11,6 +11,8 @@ export interface TextFieldProps extends FieldProps, Omit<BareTextInputProps, 'st
   icon?: IconName;
   /** Shown after the text, such as a unit or a button. */
   right?: ReactNode;
+  /** Only marks the border, for a narrow field whose parent shows the message. */
+  isErrorHidden?: boolean;
 }
 
 export function TextField({
@@ -21,11 +23,17 @@ export function TextField({
   variant,
   icon,
   right,
+  isErrorHidden = false,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={isErrorHidden ? undefined : error}
+    >
       <FieldBox variant={variant} isFocused={isFocused} hasError={!!error}>
         {icon && <Icon name={icon} color={isFocused ? 'accent' : 'textSecondary'} />}
         <BareTextInput

@@ -18,12 +18,19 @@ export function confirmDiscard(): Promise<boolean> {
  * Asks before a screen with unsaved changes is removed by a button, a gesture or Android back.
  * Call the returned `disableGuard` before navigating away after a successful save.
  */
-export function useDiscardGuard(hasChanges: boolean): { disableGuard: () => void } {
+export function useDiscardGuard(
+  hasChanges: boolean,
+  onDiscard?: () => void,
+): { disableGuard: () => void } {
   const navigation = useNavigation();
   const isDisabled = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isDisabled.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isDisabled.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return {

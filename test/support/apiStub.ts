@@ -29,6 +29,15 @@ export function createErrorResponse(
   return new StubFailure(AxiosError.ERR_BAD_RESPONSE, { status, data });
 }
 
+class CreatedResponse {
+  constructor(readonly data: unknown) {}
+}
+
+/** A 201 response. A plain body is sent with 200. */
+export function createCreatedResponse(body: object) {
+  return new CreatedResponse(body);
+}
+
 export const TIMEOUT = new StubFailure(AxiosError.ETIMEDOUT);
 export const NETWORK_ERROR = new StubFailure(AxiosError.ERR_NETWORK);
 export const NO_RESPONSE = new Promise<never>(() => {});
@@ -59,6 +68,7 @@ export function stubApi(api: ApiClient, initialRoutes: StubRoutes = {}) {
       const errorResponse = result.response && { ...response, ...result.response };
       throw new AxiosError(request.route, result.errorCode, config, {}, errorResponse);
     }
+    if (result instanceof CreatedResponse) return { ...response, status: 201, data: result.data };
     return response;
   };
 
