@@ -19,12 +19,14 @@ import {
   VehicleMarker,
 } from '../../components/MapMarkers';
 import { MeasuredView } from '../../components/MeasuredView';
-import { colors } from '../../constants/theme';
+import { colors, radii } from '../../constants/theme';
 import type { Coordinates, Size } from '../../types/geo';
 import { getRouteCamera } from '../getRouteCamera';
 import type { TrackingMapProps } from '../trackingMap';
 
 // The SDK has no failure event: a rejected key or a missing network only leaves the tiles blank.
+// Keeps Google's logo, which must stay visible, above the card that overlaps the map.
+const MAP_PADDING = { top: 0, right: 0, bottom: radii.sheet, left: 0 };
 const LOAD_TIMEOUT_MS = 15_000;
 
 function convertToLatLng({ lat, lng }: Coordinates): LatLng {
@@ -77,6 +79,7 @@ function GoogleMap({
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       initialCamera={camera}
+      mapPadding={MAP_PADDING}
       showsUserLocation={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
