@@ -41,6 +41,7 @@ export function useSaveShipment(
   return useApiMutation({
     mutationFn: (request: ShipmentRequest) =>
       shipmentId ? correctShipment(api, shipmentId, request) : addShipment(api, orderId, request),
+    errorDisplay: 'toast',
     onSuccess: () => invalidateResource(queryClient, 'order'),
   });
 }

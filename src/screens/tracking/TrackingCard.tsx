@@ -15,7 +15,12 @@ import { joinDetails } from '../../utils/format';
 import { getShipmentName, getStatusPill, isPastDate } from '../../utils/orders';
 import { getCoordinates } from './getCoordinates';
 import { TrackingRow } from './TrackingRow';
-import { formatCoordinates, formatDistance, formatUpdateTime, getStaleWarning } from './trackingText';
+import {
+  formatCoordinates,
+  formatDistance,
+  formatUpdateTime,
+  getStaleWarning,
+} from './trackingText';
 import { useCurrentTime } from './useCurrentTime';
 
 export function TrackingCard({ tracking }: { tracking: Tracking }): ReactElement {
@@ -29,7 +34,7 @@ export function TrackingCard({ tracking }: { tracking: Tracking }): ReactElement
   const vehicleCaption =
     position && positionAt
       ? joinDetails(formatUpdateTime(positionAt, now), formatCoordinates(position))
-      : t(`tracking.mode.${mode}`);
+      : t(`orders.shipments.mode.${mode}`);
 
   return (
     <View style={[styles.card, { paddingBottom: insets.bottom }]}>
@@ -37,12 +42,14 @@ export function TrackingCard({ tracking }: { tracking: Tracking }): ReactElement
       <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.arrival}>
           <View accessible style={styles.arrivalTexts}>
-            <Text variant="label">{t('tracking.estimatedArrival')}</Text>
-            <Text variant="title">{eta ? formatWeekdayDate(eta) : t('tracking.etaUnknown')}</Text>
+            <Text variant="label">{t('orders.detail.estimatedArrival')}</Text>
+            <Text variant="title">
+              {eta ? formatWeekdayDate(eta) : t('orders.detail.toBeConfirmed')}
+            </Text>
           </View>
           <View>
             {isPastDate(eta) ? (
-              <Pill label={t('tracking.delayed')} tone="orange" />
+              <Pill label={t('orders.delayed')} tone="orange" />
             ) : (
               <Pill {...getStatusPill('in_transit')} />
             )}

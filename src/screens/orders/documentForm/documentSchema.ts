@@ -3,7 +3,13 @@ import { z } from 'zod';
 import type { PickedFile } from '../../../adapters/filePicker';
 import { t } from '../../../i18n';
 
-export const DOCUMENT_KINDS = ['coa', 'invoice', 'packing_list', 'bill_of_lading', 'other'] as const;
+export const DOCUMENT_KINDS = [
+  'coa',
+  'invoice',
+  'packing_list',
+  'bill_of_lading',
+  'other',
+] as const;
 
 export const documentSchema = z
   .object({
