@@ -6,7 +6,7 @@ import { Banner } from '../../components/Banner';
 import { IconBadge } from '../../components/IconBadge';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
-import { VehicleIcon } from '../../components/VehicleIcon';
+import { VehicleBadge } from '../../components/VehicleBadge';
 import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
 import { t } from '../../i18n';
 import type { Tracking } from '../../services/api/shipments';
@@ -56,11 +56,7 @@ export function TrackingCard({ tracking }: { tracking: Tracking }): ReactElement
           </View>
         </View>
         <TrackingRow
-          badge={
-            <View style={styles.vehicleBadge}>
-              <VehicleIcon mode={mode} color="accent" />
-            </View>
-          }
+          badge={<VehicleBadge mode={mode} />}
           title={getShipmentName(tracking)}
           caption={vehicleCaption}
         />
@@ -92,5 +88,4 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: sizes.gutter },
   arrival: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   arrivalTexts: { flex: 1, gap: 2 },
-  vehicleBadge: { padding: 10, borderRadius: radii.pill, backgroundColor: colors.accentTint },
 });
