@@ -38,7 +38,11 @@ function useLoadedMessages(cachedMessages: ChatMessage[]): [ChatMessage[], Older
   const { api } = useServices();
   const [loaded, setLoaded] = useState({ cachedMessages, messages: cachedMessages });
   if (loaded.cachedMessages !== cachedMessages) {
-    setLoaded({ cachedMessages, messages: joinMessages(loaded.messages, cachedMessages) });
+    // The cache ends earlier than before only after the server was restored from a backup.
+    const isRewound =
+      getLastSequenceNumber(cachedMessages) < getLastSequenceNumber(loaded.messages);
+    const messages = isRewound ? cachedMessages : joinMessages(loaded.messages, cachedMessages);
+    setLoaded({ cachedMessages, messages });
   }
   const { mutate, isPending, isError } = useMutation({
     mutationFn: (oldest: ChatMessage) => fetchOlderMessages(api, oldest),

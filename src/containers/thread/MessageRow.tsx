@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { spacing } from '../../constants/theme';
+import { fonts, spacing } from '../../constants/theme';
 import type { ThreadMessage } from '../../types/thread';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
 import { MessageAttachment } from '../attachments/MessageAttachment';
@@ -29,7 +29,13 @@ export const MessageRow = memo(function MessageRow({
   const { clientId, author, body, attachments, at, deliveryStatus } = message;
   const isOnAccent = isOwn && !!body;
   const time = (
-    <Text variant="tag" color={isOnAccent ? 'onAccent' : 'textSecondary'} align="right" isTabular>
+    <Text
+      variant="tag"
+      color={isOnAccent ? 'onAccent' : 'textSecondary'}
+      align="right"
+      isTabular
+      style={[styles.time, !body && styles.timeBelowAttachment]}
+    >
       {formatTime(at)}
     </Text>
   );
@@ -80,5 +86,7 @@ const styles = StyleSheet.create({
   ownContent: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   otherContent: { alignSelf: 'flex-start', alignItems: 'flex-start' },
   author: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  time: { fontFamily: fonts.regular, fontSize: 11 },
+  timeBelowAttachment: { paddingHorizontal: spacing.xs },
   bubble: { maxWidth: '100%', paddingBottom: spacing.sm - 2 },
 });

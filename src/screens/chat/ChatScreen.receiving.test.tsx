@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { NETWORK_ERROR } from '../../../test/support/apiStub';
 import {
@@ -52,6 +52,15 @@ test('requests only the missed messages after a reconnection', async () => {
 
   await screen.findByText('Message 3');
   expect(api.getRequests('GET /chat').at(-1)?.params).toEqual({ companyId: COMPANY_ID, since: 2 });
+});
+
+test('drops the messages that a restored server no longer has', async () => {
+  const { socket, setServerMessages } = await renderChat(createChatMessages(2));
+  setServerMessages(createChatMessages(1));
+
+  await socket.reconnect();
+
+  await waitFor(() => expect(screen.queryByText('Message 2')).toBeNull());
 });
 
 test('sends a read frame for the messages on screen', async () => {
