@@ -1,0 +1,66 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, goOffline, goOnline, test } from './support';
+import { pressAndWaitForFile } from './support/catalog';
+import {
+  createPdfFile,
+  fillInquiry,
+  getButton,
+  pickFiles,
+  throttleUploads,
+} from './support/inquiries';
+
+test('an attachment survives a reload and opens from the thread byte for byte', async ({
+  openApp,
+  company,
+}) => {
+  const file = createPdfFile();
+  const page = await openApp(company.customer, '/inquiries/new');
+  await fillInquiry(page, 'Receiving report', 'Please see the report.');
+  await pickFiles(page, 'Document', [file]);
+  await expect(page.getByText('96 KB')).toBeVisible();
+
+  await page.reload();
+  await getButton(page, 'Send').click();
+
+  const openedFile = await pressAndWaitForFile(page, `Open ${file.name}`);
+  expect((await readFile(await openedFile.path())).equals(file.buffer)).toBe(true);
+});
+
+test('an upload cut mid-transfer resumes online and is sent whole', async ({
+  openApp,
+  company,
+}) => {
+  const file = createPdfFile('Lab report.pdf', 2 * 1024 * 1024);
+  const page = await openApp(company.customer, '/inquiries/new');
+  await fillInquiry(page, 'Lab report', 'Please see the report.');
+  const stopThrottling = await throttleUploads(page);
+  await pickFiles(page, 'Document', [file]);
+  await expect(page.getByRole('progressbar', { name: file.name })).toHaveText(/^[1-5]\d%$/);
+
+  await goOffline(page);
+  await expect(page.getByText('Upload failed')).toBeVisible();
+  await stopThrottling();
+  await goOnline(page);
+  await expect(page.getByText('2 MB')).toBeVisible();
+  await getButton(page, 'Send').click();
+
+  const openedFile = await pressAndWaitForFile(page, `Open ${file.name}`);
+  expect((await readFile(await openedFile.path())).equals(file.buffer)).toBe(true);
+});
+
+test("a file of an unsupported type shows the server's reason", async ({ openApp, company }) => {
+  const page = await openApp(company.customer, '/inquiries/new');
+
+  await pickFiles(page, 'Document', [{ ...createPdfFile(), buffer: Buffer.from('plain text') }]);
+
+  await expect(page.getByText("This type of file isn't supported.")).toBeVisible();
+});
+
+test('the server accepts the largest file that the app accepts', async ({ openApp, company }) => {
+  const page = await openApp(company.customer, '/inquiries/new');
+
+  await pickFiles(page, 'Document', [createPdfFile('Scan.pdf', 10 * 1024 * 1024)]);
+
+  await expect(page.getByText('10 MB', { exact: true })).toBeVisible();
+});
