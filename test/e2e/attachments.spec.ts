@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
-import { expect, goOffline, goOnline, test } from './support';
+import { expect, test } from './support';
 import { pressAndWaitForFile } from './support/catalog';
 import {
   createPdfFile,
@@ -34,14 +34,13 @@ test('an upload cut mid-transfer resumes online and is sent whole', async ({
   const file = createPdfFile('Lab report.pdf', 2 * 1024 * 1024);
   const page = await openApp(company.customer, '/inquiries/new');
   await fillInquiry(page, 'Lab report', 'Please see the report.');
-  const stopThrottling = await throttleUploads(page);
+  const connection = await throttleUploads(page);
   await pickFiles(page, 'Document', [file]);
   await expect(page.getByRole('progressbar', { name: file.name })).toHaveText(/^[1-5]\d%$/);
 
-  await goOffline(page);
+  await connection.disconnect();
   await expect(page.getByText('Upload failed')).toBeVisible();
-  await stopThrottling();
-  await goOnline(page);
+  await connection.restore();
   await expect(page.getByText('2 MB')).toBeVisible();
   await getButton(page, 'Send').click();
 
@@ -58,9 +57,11 @@ test("a file of an unsupported type shows the server's reason", async ({ openApp
 });
 
 test('the server accepts the largest file that the app accepts', async ({ openApp, company }) => {
+  const filePath = test.info().outputPath('Scan.pdf');
+  await writeFile(filePath, createPdfFile('Scan.pdf', 10 * 1024 * 1024).buffer);
   const page = await openApp(company.customer, '/inquiries/new');
 
-  await pickFiles(page, 'Document', [createPdfFile('Scan.pdf', 10 * 1024 * 1024)]);
+  await pickFiles(page, 'Document', [filePath]);
 
   await expect(page.getByText('10 MB', { exact: true })).toBeVisible();
 });

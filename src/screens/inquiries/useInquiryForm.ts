@@ -48,14 +48,18 @@ export function useInquiryForm(
     else deleteInquiryDraft(draftKey);
   });
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) => saveValues(values),
-      }),
-    [form],
-  );
+  useEffect(() => {
+    let previousJson = JSON.stringify(form.getValues());
+    return form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        // The callback also runs without a change, which would restore a sent or discarded draft.
+        const json = JSON.stringify(values);
+        if (json !== previousJson) saveValues(values);
+        previousJson = json;
+      },
+    });
+  }, [form]);
 
   return form;
 }

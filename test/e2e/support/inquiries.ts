@@ -62,7 +62,7 @@ export async function fillInquiry(page: Page, subject: string, body: string) {
 export async function pickFiles(
   page: Page,
   buttonName: string,
-  files: ReturnType<typeof createPdfFile>[],
+  files: ReturnType<typeof createPdfFile>[] | string[],
 ) {
   const chooser = page.waitForEvent('filechooser');
   await getButton(page, buttonName).click();
@@ -80,17 +80,17 @@ export async function dropNextResponse(page: Page, apiPath: string) {
   });
 }
 
-/** Limits uploads to 200 KB/s until the result is called. */
+/** Limits uploads to 100 KB/s. `disconnect` fails the transfers in flight; `restore` ends both. */
 export async function throttleUploads(page: Page) {
   const session = await page.context().newCDPSession(page);
-  const setConditions = (uploadThroughput: number) =>
+  const setConditions = (offline: boolean, uploadThroughput: number) =>
     session.send('Network.emulateNetworkConditions', {
-      offline: false,
+      offline,
       latency: 0,
       downloadThroughput: -1,
       uploadThroughput,
     });
   await session.send('Network.enable');
-  await setConditions(200 * 1024);
-  return () => setConditions(-1);
+  await setConditions(false, 100 * 1024);
+  return { disconnect: () => setConditions(true, -1), restore: () => setConditions(false, -1) };
 }
