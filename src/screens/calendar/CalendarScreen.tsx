@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../../constants/theme';
 import { QueryView } from '../../containers/QueryView';
 import { StackHeader } from '../../containers/StackHeader';
 import { TabHeader } from '../../containers/TabHeader';
@@ -36,11 +38,18 @@ export function CalendarScreen(): ReactElement {
         title={t('common.navigation.calendar')}
         right={
           <>
-            <Button
-              variant="text"
-              label={t('common.dates.today')}
+            <Touchable
               onPress={() => setSelectedDate(toCalendarDate(new Date()))}
-            />
+              style={styles.today}
+            >
+              <Text
+                variant="bodyStrong"
+                color="accent"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
+                {t('common.dates.today')}
+              </Text>
+            </Touchable>
             {isManager && (
               <IconButton
                 icon="add"
@@ -68,5 +77,6 @@ export function CalendarScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  today: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xs },
   content: { gap: 0, padding: 0, paddingBottom: 0 },
 });

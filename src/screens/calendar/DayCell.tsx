@@ -9,8 +9,8 @@ import { t } from '../../i18n';
 import { formatWeekdayDate } from '../../utils/dates';
 import { DOT_SIZE, EventDot } from './EventDot';
 
-export const DAY_CELL_HEIGHT = 46;
-const CIRCLE_SIZE = 36;
+export const DAY_CELL_HEIGHT = 48;
+const CIRCLE_SIZE = 32;
 
 export type DayMarking = NonNullable<CalendarProps['markedDates']>[string];
 
@@ -66,7 +66,7 @@ export function DayCell({ date, state, marking, onPress }: DayCellProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  cell: { height: DAY_CELL_HEIGHT, alignSelf: 'stretch', alignItems: 'center', gap: 2 },
+  cell: { height: DAY_CELL_HEIGHT, alignSelf: 'stretch', alignItems: 'center', gap: 1 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,
