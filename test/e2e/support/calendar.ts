@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+import dayjs from 'dayjs';
+
+import type { ControlClient, TestCompany } from './controlClient';
+
+/** Returns the UTC date `dayOffset` days from now as `YYYY-MM-DD`. */
+export function getDateFromToday(dayOffset: number) {
+  return new Date(Date.now() + dayOffset * 86_400_000).toISOString().slice(0, 10);
+}
+
+/** Returns a day of next month, which is one press of "Next month" away. */
+export function getNextMonthDate(dayOfMonth: number) {
+  return dayjs(getDateFromToday(0)).add(1, 'month').date(dayOfMonth).format('YYYY-MM-DD');
+}
+
+export function getCalendarDay(page: Page, date: string) {
+  return page.getByRole('radio', { name: new RegExp(`${dayjs(date).format('MMMM D')}\\b`) });
+}
+
+/** Selects a date of the shown month or of the following one. */
+export async function selectCalendarDay(page: Page, date: string) {
+  const shownMonth = await page.getByRole('radiogroup').getAttribute('aria-label');
+  if (shownMonth !== dayjs(date).format('MMMM YYYY')) {
+    await page.getByRole('button', { name: 'Next month' }).click();
+  }
+  await getCalendarDay(page, date).click();
+}
+
+/** Sets the date or time field that has `label` through its picker. */
+export async function pickDateTime(page: Page, label: string, value: string) {
+  await page.getByRole('button', { name: `${label},` }).click();
+  await page.getByTestId('date-time-input').fill(value);
+  await page.getByRole('button', { name: 'Done' }).click();
+}
+
+export function createMeeting(control: ControlClient, company: TestCompany, fields: object = {}) {
+  return control.createRecord('meetings.factories.MeetingFactory', { company, ...fields });
+}
