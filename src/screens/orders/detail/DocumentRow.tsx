@@ -11,23 +11,29 @@ import { confirmAndSubmit } from '../manage/confirmAndSubmit';
 
 interface DocumentRowProps {
   document: ShippingDocument;
+  /** The product of the lot that a certificate covers. */
+  productName?: string;
   isManager: boolean;
 }
 
-export function DocumentRow({ document, isManager }: DocumentRowProps): ReactElement {
+export function DocumentRow({ document, productName, isManager }: DocumentRowProps): ReactElement {
   const { title, lotNumber } = document;
   const isOnline = useIsOnline();
   const withdrawal = useWithdrawDocument(document.orderId, document.id);
+  const lot = lotNumber && t('orders.lot', { lot: lotNumber });
+  const details = joinDetails(lot, formatFileSize(document.sizeBytes));
+  // An order's certificates often share one title, so labels and dialogs add the lot.
+  const uniqueTitle = joinDetails(title, lot);
 
   const withdrawAction: IconButtonProps = {
     icon: 'trash-outline',
-    accessibilityLabel: t('orders.documents.withdrawLabel', { title }),
+    accessibilityLabel: t('orders.documents.withdrawLabel', { title: uniqueTitle }),
     isBusy: withdrawal.isPending,
     isDimmed: !isOnline,
     onPress: () =>
       confirmAndSubmit(withdrawal, {
         title: t('orders.documents.withdrawTitle'),
-        message: t('orders.documents.withdrawMessage', { title }),
+        message: t('orders.documents.withdrawMessage', { title: uniqueTitle }),
         confirmLabel: t('orders.documents.withdraw'),
         isDestructive: true,
       }),
@@ -36,11 +42,9 @@ export function DocumentRow({ document, isManager }: DocumentRowProps): ReactEle
   return (
     <DownloadRow
       sourceType="shipping_doc"
-      file={document}
-      subtitle={joinDetails(
-        lotNumber && t('orders.lot', { lot: lotNumber }),
-        formatFileSize(document.sizeBytes),
-      )}
+      file={{ ...document, title: uniqueTitle }}
+      title={title}
+      subtitle={productName ? `${productName}\n${details}` : details}
       extraAction={isManager ? withdrawAction : undefined}
     />
   );

@@ -11,6 +11,7 @@ import { t } from '../../../i18n';
 import type { ShipmentLine, ShippingDocument } from '../../../types/orders';
 import { formatDate } from '../../../utils/dates';
 import { formatQuantity } from '../../../utils/format';
+import { isSameLot } from './lots';
 
 function CertificateButton({ certificate }: { certificate: ShippingDocument }): ReactElement {
   const { id: sourceId, lotNumber } = certificate;
@@ -26,7 +27,6 @@ function CertificateButton({ certificate }: { certificate: ShippingDocument }): 
   return (
     <Button
       variant="text"
-      icon="ribbon-outline"
       label={t('orders.shipments.certificate')}
       accessibilityLabel={t('orders.shipments.certificateLabel', { lot: lotNumber })}
       isBusy={progress !== undefined}
@@ -45,9 +45,7 @@ interface ShipmentLineRowProps {
 
 export function ShipmentLineRow({ line, documents }: ShipmentLineRowProps): ReactElement {
   const { lotNumber, bestBefore } = line;
-  const certificate =
-    lotNumber &&
-    documents.find((document) => document.lotNumber?.toLowerCase() === lotNumber.toLowerCase());
+  const certificate = documents.find((document) => isSameLot(document, line));
 
   return (
     <View style={styles.row}>

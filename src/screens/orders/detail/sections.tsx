@@ -7,6 +7,7 @@ import type { CardSection } from './CardList';
 import { DocumentRow } from './DocumentRow';
 import { HistoryRow } from './HistoryRow';
 import { ItemRow } from './ItemRow';
+import { isSameLot } from './lots';
 import { ShipmentLineRow } from './ShipmentLineRow';
 import { ShipmentRow } from './ShipmentRow';
 
@@ -39,13 +40,21 @@ function buildEmptyRows(name: 'documents' | 'shipments'): CardSection['rows'] {
 
 /** Certificates come first, because they are the documents that users open an order for. */
 export function buildDocumentSection(
-  { documents, status }: OrderDetail,
+  { documents, shipments, status }: OrderDetail,
   { isManager, addAction }: SectionOptions,
 ): CardSection {
+  const shipmentLines = shipments.flatMap((shipment) => shipment.lines);
   const rows = [
     ...documents.filter(({ kind }) => kind === 'coa'),
     ...documents.filter(({ kind }) => kind !== 'coa'),
-  ].map((document) => <DocumentRow key={document.id} document={document} isManager={isManager} />);
+  ].map((document) => (
+    <DocumentRow
+      key={document.id}
+      document={document}
+      productName={shipmentLines.find((line) => isSameLot(line, document))?.productName}
+      isManager={isManager}
+    />
+  ));
   const showsPrompt = rows.length === 0 && (isManager || status !== 'cancelled');
   return {
     key: 'documents',
@@ -56,7 +65,7 @@ export function buildDocumentSection(
   };
 }
 
-/** One card per shipment, below one title. */
+/** One card per shipment, below one title. Undelivered shipments come first. */
 export function buildShipmentSections(
   { shipments, documents }: OrderDetail,
   { isManager, addAction }: SectionOptions,
@@ -65,7 +74,11 @@ export function buildShipmentSections(
   if (shipments.length === 0 && addAction) {
     return [{ key: 'shipments', ...heading, rows: buildEmptyRows('shipments') }];
   }
-  return shipments.map((shipment, index) => ({
+  const sortedShipments = [
+    ...shipments.filter(({ deliveredAt }) => !deliveredAt),
+    ...shipments.filter(({ deliveredAt }) => deliveredAt),
+  ];
+  return sortedShipments.map((shipment, index) => ({
     key: shipment.id,
     ...(index === 0 && heading),
     rows: [

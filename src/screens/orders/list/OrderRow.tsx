@@ -8,6 +8,11 @@ import { joinDetails } from '../../../utils/format';
 import { formatProductSummary, getStatusPill } from '../../../utils/orders';
 import { describeOrderArrival } from '../arrival';
 
+/** Adds the "PO" prefix unless the customer's number already has it. */
+function formatPoNumber(poNumber: string): string {
+  return /^PO[^a-z]/i.test(poNumber) ? poNumber : t('orders.po', { po: poNumber });
+}
+
 interface OrderRowProps {
   order: OrderSummary;
   showsCompany: boolean;
@@ -27,7 +32,7 @@ export const OrderRow = memo(function OrderRow({
       summary={joinDetails(showsCompany && order.company.name, formatProductSummary(order))}
       caption={joinDetails(
         formatDate(order.orderDate),
-        order.poNumber && t('orders.po', { po: order.poNumber }),
+        order.poNumber && formatPoNumber(order.poNumber),
       )}
       highlight={arrival?.text}
       highlightTone={arrival?.tone}
