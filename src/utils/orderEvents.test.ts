@@ -30,7 +30,7 @@ test.each([
 test.each([
   [
     { kind: 'eta_changed', fromEta: EARLIER_DATE, note: 'Storm' },
-    `was ${formatDate(EARLIER_DATE)} · Storm`,
+    `Was ${formatDate(EARLIER_DATE)} · Storm`,
   ],
   [{ kind: 'shipment_voided', shipment: createShipment({ carrierRef: null }) }, 'SO-1042-1'],
   [

@@ -72,7 +72,7 @@ export function describeOrderEvent(event: OrderEvent, context: EventContext): Ev
     document?.lotNumber && t('orders.lot', { lot: document.lotNumber }),
     shipment && getShipmentName(shipment),
     shipment && toEta && t('orders.eta', { date: formatDate(toEta) }),
-    fromEta && t('orders.events.previousEta', { date: formatDate(fromEta) }),
+    fromEta && t(`orders.events.${context}.previousEta`, { date: formatDate(fromEta) }),
     note,
   );
   return { ...describeHeading(event, context), detail };

@@ -9,6 +9,8 @@ import type { ShippingDocument } from '../../../types/orders';
 import { formatFileSize, joinDetails } from '../../../utils/format';
 import { confirmAndSubmit } from '../manage/confirmAndSubmit';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface DocumentRowProps {
   document: ShippingDocument;
   /** The product of the lot that a certificate covers. */
@@ -21,7 +23,7 @@ export function DocumentRow({ document, productName, isManager }: DocumentRowPro
   const isOnline = useIsOnline();
   const withdrawal = useWithdrawDocument(document.orderId, document.id);
   const lot = lotNumber && t('orders.lot', { lot: lotNumber });
-  const details = joinDetails(lot, formatFileSize(document.sizeBytes));
+  const details = joinDetails(lot, formatFileSize(document.sizeBytes).replace(' ', NO_BREAK_SPACE));
   // An order's certificates often share one title, so labels and dialogs add the lot.
   const uniqueTitle = joinDetails(title, lot);
 

@@ -7,7 +7,7 @@ import { SearchField } from '../../../components/SearchField';
 import { CompanyFilterChip } from '../../../containers/CompanyPicker';
 import { t } from '../../../i18n';
 import { formatDate } from '../../../utils/dates';
-import { getStatusLabel, OPEN_STATUSES } from '../../../utils/orders';
+import { getStatusLabel } from '../../../utils/orders';
 import { useFormSheet } from '../useFormSheet';
 import { DateRangeSheet } from './DateRangeSheet';
 import type { DateRange, ListFilters, StatusFilter } from './listFilters';
@@ -24,7 +24,17 @@ const CUSTOMER_FILTERS: StatusFilter[] = [
   'in_production',
   'shipped',
 ];
-const MANAGER_FILTERS: StatusFilter[] = ['all', 'open', ...OPEN_STATUSES, 'delivered', 'cancelled'];
+const MANAGER_FILTERS: StatusFilter[] = [
+  'all',
+  'received',
+  'open',
+  'confirmed',
+  'in_production',
+  'shipped',
+  'in_transit',
+  'delivered',
+  'cancelled',
+];
 
 function getFilterLabel(status: StatusFilter): string {
   return status === 'all' || status === 'open'
