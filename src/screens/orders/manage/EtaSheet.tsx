@@ -64,7 +64,8 @@ export function EtaSheet({ order, isVisible, onClose }: ChangeSheetProps): React
         onClear={() => selectEta(null)}
       />
       <TextField
-        multiline
+        placeholder={t('orders.etaSheet.reasonPlaceholder')}
+        enterKeyHint="done"
         label={t('orders.etaSheet.reason')}
         hint={t('orders.etaSheet.reasonHint')}
         maxLength={MAX_NOTE_LENGTH}

@@ -80,8 +80,8 @@ export function StatusSheet({ order, isVisible, onClose }: ChangeSheetProps): Re
       }
     >
       <Field
-        label={t('orders.statusSheet.current', { status: getStatusLabel(order.status) })}
-        error={isOutdated ? t('orders.statusSheet.outdated') : undefined}
+        label={t('orders.statusSheet.newStatus')}
+        error={isOutdated && !change.errorMessage ? t('orders.statusSheet.outdated') : undefined}
       >
         <ChipRow isWrapping>
           {order.nextStatuses.map((nextStatus) => (
@@ -98,7 +98,8 @@ export function StatusSheet({ order, isVisible, onClose }: ChangeSheetProps): Re
         </ChipRow>
       </Field>
       <TextField
-        multiline
+        placeholder={t('orders.statusSheet.notePlaceholder')}
+        enterKeyHint="done"
         label={t('orders.statusSheet.note')}
         maxLength={MAX_NOTE_LENGTH}
         value={note}
