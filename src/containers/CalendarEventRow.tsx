@@ -10,7 +10,7 @@ import { useCurrentUser } from '../hooks/me';
 import { t } from '../i18n';
 import type { CalendarEvent, DeliveryEvent, Meeting } from '../types/calendar';
 import type { IconName } from '../types/ui';
-import { formatMeetingTime } from '../utils/calendarEvents';
+import { formatMeetingTime, isOnlineLocation } from '../utils/calendarEvents';
 import { joinDetails } from '../utils/format';
 import { formatProductSummary, isShipmentDelayed } from '../utils/orders';
 
@@ -50,7 +50,7 @@ function describeMeeting(meeting: Meeting): EventDescription {
     tone: 'orange',
     title: meeting.title,
     summary: formatMeetingTime(meeting),
-    location: meeting.location,
+    location: isOnlineLocation(meeting.location) ? t('calendar.meeting.online') : meeting.location,
     companyName: meeting.company.name,
   };
 }

@@ -3,7 +3,7 @@ import {
   createMeetingEvent,
   toInstant,
 } from '../../test/support/calendarFactories';
-import { getMeetingDates, groupEventsByDate } from './calendarEvents';
+import { getMeetingDates, groupEventsByDate, isOnlineLocation } from './calendarEvents';
 
 test.each([
   ['2027-01-14T10:00', '2027-01-14T11:00', ['2027-01-14']],
@@ -22,4 +22,12 @@ test("groupEventsByDate puts a day's deliveries before its meetings", () => {
   const eventsByDate = groupEventsByDate([meeting, delivery]);
 
   expect([...eventsByDate]).toEqual([['2027-01-14', [delivery, meeting]]]);
+});
+
+test.each([
+  ['https://meet.example/room', true],
+  ['Busan plant', false],
+  ['tel:+15550100', false],
+])('isOnlineLocation(%s) is %s', (location, expected) => {
+  expect(isOnlineLocation(location)).toBe(expected);
 });

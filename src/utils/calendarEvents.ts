@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import { t } from '../i18n';
 import type { CalendarEvent, MeetingPeriod } from '../types/calendar';
-import { formatDateTime, formatTime, toCalendarDate } from './dates';
+import { formatDate, formatTime, toCalendarDate } from './dates';
 
 /** Returns each local day that the meeting covers. `endAt` is exclusive: midnight adds no day. */
 export function getMeetingDates({ startAt, endAt }: MeetingPeriod): string[] {
@@ -32,10 +32,22 @@ export function groupEventsByDate(events: CalendarEvent[]): Map<string, Calendar
   return eventsByDate;
 }
 
+export function isOnlineLocation(location: string): boolean {
+  return /^https:\/\/\S+$/i.test(location);
+}
+
+/** Unlike `formatDateTime`, never says "Tomorrow", which misleads below another day's heading. */
+function formatAbsoluteDateTime(instant: string): string {
+  return t('common.dates.dateTime', { date: formatDate(instant), time: formatTime(instant) });
+}
+
 /** "10:00–11:00", or "11 Jan, 22:00 – 12 Jan, 02:00" for a meeting that covers several days. */
 export function formatMeetingTime(period: MeetingPeriod): string {
   const { startAt, endAt } = period;
   return getMeetingDates(period).length > 1
-    ? t('calendar.dateTimeRange', { start: formatDateTime(startAt), end: formatDateTime(endAt) })
+    ? t('calendar.dateTimeRange', {
+        start: formatAbsoluteDateTime(startAt),
+        end: formatAbsoluteDateTime(endAt),
+      })
     : t('calendar.timeRange', { start: formatTime(startAt), end: formatTime(endAt) });
 }

@@ -6,6 +6,7 @@ import {
   getCalendarDay,
   getNextMonthDate,
   selectCalendarDay,
+  swipeLeft,
 } from './support/calendar';
 
 // 23:30 local time is on the next UTC date at UTC-10, and on the same one at UTC+13.
@@ -75,11 +76,8 @@ test('the legend stays in place from a month of six weeks to one of five', async
 
 test('a swipe to the left shows the next month', async ({ openApp }) => {
   const page = await openApp('newCustomer', '/calendar');
-  await page.getByRole('radiogroup').hover({ position: { x: 320, y: 140 } });
 
-  await page.mouse.down();
-  await page.mouse.move(80, 240, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(page.getByRole('radiogroup'));
 
   await expect(getCalendarDay(page, getNextMonthDate(1))).toBeChecked();
 });

@@ -9,11 +9,9 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { t } from '../../i18n';
 import type { Meeting } from '../../types/calendar';
-import { formatMeetingTime, getMeetingDates } from '../../utils/calendarEvents';
+import { formatMeetingTime, getMeetingDates, isOnlineLocation } from '../../utils/calendarEvents';
 import { formatTime, formatWeekdayDate } from '../../utils/dates';
 import { showErrorToast } from '../../utils/toast';
-
-const HTTPS_URL_PATTERN = /^https:\/\/\S+$/i;
 
 function DateRow({ date, subtitle }: { date: string; subtitle: string }): ReactElement {
   return (
@@ -26,7 +24,7 @@ function DateRow({ date, subtitle }: { date: string; subtitle: string }): ReactE
 }
 
 function LocationRow({ location }: { location: string }): ReactElement {
-  if (!HTTPS_URL_PATTERN.test(location)) {
+  if (!isOnlineLocation(location)) {
     return <ListRow left={<IconBadge icon="location-outline" tone="sky" />} title={location} />;
   }
   return (

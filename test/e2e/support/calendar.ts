@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import dayjs from 'dayjs';
 
 import type { ControlClient, TestCompany } from './controlClient';
@@ -31,6 +31,19 @@ export async function pickDateTime(page: Page, label: string, value: string) {
   await page.getByRole('button', { name: `${label},` }).click();
   await page.getByTestId('date-time-input').fill(value);
   await page.getByRole('button', { name: 'Done' }).click();
+}
+
+/** Uses touch events, because a mouse drag ends with a click on the element where it began. */
+export async function swipeLeft(locator: Locator) {
+  const { x, y, width, height } = (await locator.boundingBox())!;
+  const session = await locator.page().context().newCDPSession(locator.page());
+  for (const [index, widthFraction] of [0.8, 0.65, 0.5, 0.35, 0.2].entries()) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + width * widthFraction, y: y + height / 2 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 export function createMeeting(control: ControlClient, company: TestCompany, fields: object = {}) {
