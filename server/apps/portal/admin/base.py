@@ -6,7 +6,7 @@ from django.http import HttpRequest
 from django.urls import URLPattern, path
 from django.views import View
 from unfold.admin import ModelAdmin
-from unfold.contrib.filters.admin import AutocompleteSelectFilter
+from unfold.contrib.filters.admin import AutocompleteSelectFilter, RadioFilter
 from unfold.paginator import InfinitePaginator
 
 from apps.common.search import normalize_search_text
@@ -29,6 +29,7 @@ class PortalAdmin(ModelAdmin):
 
     object_history_template = "portal/history.html"
     list_per_page = 50
+    list_filter_submit = True
     show_full_result_count = False
     show_facets = admin.ShowFacets.NEVER
 
@@ -77,7 +78,7 @@ class LargeTableAdmin(PortalAdmin):
         return queryset.filter(*(Q(search_text__contains=word) for word in words)), False
 
 
-class ConditionFilter(admin.SimpleListFilter):
+class ConditionFilter(RadioFilter):
     def get_options(self) -> dict[str, tuple[str, Q]]:
         """Return the label and the condition of each parameter value."""
         raise NotImplementedError

@@ -47,7 +47,6 @@ class OrderAdmin(LargeTableAdmin):
     list_display = ("number", "company", "describe_items", "order_date", "eta", "render_status")
     list_select_related = ("company",)
     list_filter = (StatusFilter, ProblemFilter, COMPANY_FILTER)
-    list_filter_submit = True
     ordering = ("-order_date", "-created_at", "-id")
     search_help_text = "Number, PO, product, shipment or lot"
     empty_hint = "Orders come from an import, from your ERP or from customers in the app."

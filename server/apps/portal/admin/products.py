@@ -43,6 +43,7 @@ class ProductAdmin(LargeTableAdmin):
     }
     list_display = ("name", "code", "get_form_name", "format_industries", "render_status")
     list_filter = (ArchiveFilter,)
+    list_filter_submit = False
     ordering = ("sort_name", "code")
     search_help_text = "Name, code or search term"
     actions = ("archive_products", "restore_products")

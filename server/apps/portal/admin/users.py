@@ -42,7 +42,6 @@ class UserAdmin(PortalAdmin):
     list_display = ("name", "email", "role", "company", "render_status")
     list_select_related = ("company",)
     list_filter = (StatusFilter, RoleFilter, COMPANY_FILTER)
-    list_filter_submit = True
     ordering = ("name",)
     search_fields = ("name", "email", "company__name")
     search_help_text = "Name, email or company"
