@@ -1,8 +1,8 @@
 import { expect, test } from './support';
+import { dropNextResponse } from './support/connectionFaults';
 import {
   createInquiry,
   createOrderWithLine,
-  dropNextResponse,
   fillInquiry,
   getButton,
   getTextField,

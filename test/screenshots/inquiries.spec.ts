@@ -34,10 +34,10 @@ for (const { name, account, path, row } of LISTS) {
 }
 
 test('list, claims and a draft', async ({ openApp }) => {
-  const page = await openApp('customer', '/inquiries/new');
+  const page = await openApp('customer', '/inquiries');
+  await getButton(page, 'New inquiry').click();
   await page.getByRole('textbox', { name: 'Subject' }).fill('Kosher certificate');
   await getButton(page, 'Close').click();
-  await page.getByRole('tab', { name: 'Inquiries' }).click();
   await page.getByRole('tab', { name: 'C&C' }).click();
   await expect(getButton(page, /^Torn bags/)).toBeVisible();
   await captureScreen(page, 'inquiries/list-claims');

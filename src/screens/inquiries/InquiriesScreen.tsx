@@ -14,7 +14,7 @@ import type { InquirySummary, InquiryType } from '../../services/api/inquiries';
 import type { TabScreenProps } from '../../types/navigation';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
-import { DraftBanner } from './DraftBanner';
+import { DraftShortcut } from './DraftShortcut';
 import { INQUIRY_TYPES } from './inquiryFormSchema';
 import { getStatusPill } from './pills';
 import { STATUS_FILTERS, useInquiryFilters } from './useInquiryFilters';
@@ -79,7 +79,7 @@ export function InquiriesScreen({ navigation, route }: TabScreenProps<'Inquiries
           </ChipRow>
         )}
       </Panel>
-      <DraftBanner />
+      <DraftShortcut />
       <QueryList
         key={`${type}:${filter}`}
         query={inquiries}

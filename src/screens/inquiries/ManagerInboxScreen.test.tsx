@@ -42,7 +42,7 @@ test('filters by company', async () => {
 test('links to the orders that wait for confirmation', async () => {
   const { onNavigate } = await renderInbox();
 
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Review' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: '1 order to confirm' }));
 
   expect(onNavigate).toHaveBeenCalledWith('Orders', { filter: 'received' });
 });

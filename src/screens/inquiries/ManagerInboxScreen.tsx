@@ -14,8 +14,8 @@ import type { TabScreenProps } from '../../types/navigation';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { formatWaitingTime } from './formatWaitingTime';
-import { OrdersToConfirmBanner } from './OrdersToConfirmBanner';
 import { getTypePill } from './pills';
+import { ReceivedOrdersShortcut } from './ReceivedOrdersShortcut';
 import { useMinuteClock } from './useMinuteClock';
 
 const STATUSES = ['open', 'answered', 'closed'] as const;
@@ -60,7 +60,7 @@ export function ManagerInboxScreen({ navigation }: TabScreenProps<'Inbox'>): Rea
           <CompanyFilterChip value={companyId} onChange={setCompanyId} />
         </ChipRow>
       </Panel>
-      <OrdersToConfirmBanner
+      <ReceivedOrdersShortcut
         onPress={() => navigation.navigate('Orders', { filter: 'received' })}
       />
       <QueryList

@@ -1,26 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../components/Banner';
 import { t } from '../../i18n';
 import { useInquiryDraftStore } from '../../stores/inquiryDrafts';
+import { ShortcutRow } from './ShortcutRow';
 
 /** Leads to the most recently edited draft, whichever screen it was started from. */
-export function DraftBanner(): ReactElement | null {
+export function DraftShortcut(): ReactElement | null {
   const navigation = useNavigation();
   const drafts = useInquiryDraftStore((state) => state.drafts);
   const latestDraft = drafts.at(-1);
   if (!latestDraft) return null;
 
   return (
-    <Banner
+    <ShortcutRow
       icon="create-outline"
-      tone="blue"
-      message={t('inquiries.list.draft', { count: drafts.length })}
-      action={{
-        label: t('inquiries.list.continueDraft'),
-        onPress: () => navigation.navigate('NewInquiry', latestDraft.params),
-      }}
+      label={t('inquiries.list.draft', { count: drafts.length })}
+      onPress={() => navigation.navigate('NewInquiry', latestDraft.params)}
     />
   );
 }

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../components/Banner';
 import { useOrders } from '../../hooks/orders';
 import { t } from '../../i18n';
+import { ShortcutRow } from './ShortcutRow';
 
-export function OrdersToConfirmBanner({ onPress }: { onPress: () => void }): ReactElement | null {
+export function ReceivedOrdersShortcut({ onPress }: { onPress: () => void }): ReactElement | null {
   const { data: orders, hasNextPage } = useOrders({ status: ['received'] });
   if (!orders?.length) return null;
 
   const messageKey = hasNextPage ? 'manyOrdersToConfirm' : 'ordersToConfirm';
   return (
-    <Banner
+    <ShortcutRow
       icon="cube-outline"
-      tone="blue"
-      message={t(`inquiries.inbox.${messageKey}`, { count: orders.length })}
-      action={{ label: t('inquiries.inbox.reviewOrders'), onPress }}
+      label={t(`inquiries.inbox.${messageKey}`, { count: orders.length })}
+      onPress={onPress}
     />
   );
 }
