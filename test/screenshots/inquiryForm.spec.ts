@@ -66,13 +66,13 @@ test('error and busy', async ({ openApp, company }) => {
   await captureScreen(page, 'inquiries/form-error');
 
   await holdRequests(page, '/inquiries');
-  await getButton(page, 'Retry').click();
+  await getButton(page, 'Send').click();
   await captureScreen(page, 'inquiries/form-busy');
 });
 
 test('offline, with long content', async ({ openApp, company }) => {
   const page = await openApp(company.customer, '/inquiries/new');
-  await fillInquiry(page, SUBJECT.repeat(5), `${BODY}\n`.repeat(50));
+  await fillInquiry(page, `${SUBJECT}. `.repeat(4), `${BODY}\n`.repeat(50));
   await goOffline(page);
   await getButton(page, 'Send').click();
   await captureScreen(page, 'inquiries/form-offline');
