@@ -48,12 +48,13 @@ async function importFile(page: Page, stepTitle: string, content: string) {
 }
 
 test.use({ viewport: DESKTOP_VIEWPORT });
+// The timeout includes the migration and the start of a second server.
+test.describe.configure({ timeout: 300_000 });
 
 test('a customer sees imported orders after setup from an empty database', async ({
   page,
   emptyServer,
 }) => {
-  test.slow();
   const commandOutput = emptyServer.runManagementCommand(
     'create_administrator',
     `--email=${ADMINISTRATOR.email}`,
