@@ -18,20 +18,24 @@ test('new order', async ({ openApp, company }) => {
   await captureScreen(page, 'order-form/product-picker');
 });
 
-test('reorder, loading and error', async ({ openApp, control, company }) => {
+test('reorder, loading', async ({ openApp, control, company }) => {
   const { order } = await createOrderWithLines(control, company);
   const path = `/orders/new?sourceOrderId=${order.id}`;
-  const loadingPage = await openApp(company.customer, path, {
+  const page = await openApp(company.customer, path, {
     beforeLoad: (page) => holdRequests(page, ORDER_PATH),
   });
-  await expect(loadingPage.getByText('Reorder')).toBeVisible();
-  await captureScreen(loadingPage, 'order-form/loading');
+  await expect(page.getByText('Reorder')).toBeVisible();
+  await captureScreen(page, 'order-form/loading');
+});
 
-  const failedPage = await openApp(company.customer, path, {
+test('reorder, error', async ({ openApp, control, company }) => {
+  const { order } = await createOrderWithLines(control, company);
+  const path = `/orders/new?sourceOrderId=${order.id}`;
+  const page = await openApp(company.customer, path, {
     beforeLoad: (page) => failRequests(page, ORDER_PATH),
   });
-  await expect(failedPage.getByText("Couldn't load this")).toBeVisible();
-  await captureScreen(failedPage, 'order-form/error');
+  await expect(page.getByText("Couldn't load this")).toBeVisible();
+  await captureScreen(page, 'order-form/error');
 });
 
 test('reorder, archived product and long content', async ({ openApp, control, company }) => {
@@ -80,7 +84,7 @@ test.describe('reorder', () => {
     await captureScreen(page, 'order-form/busy');
 
     releaseRequests();
-    await expect(page.getByRole('button', { name: 'View order' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'View order', exact: true })).toBeVisible();
     await captureScreen(page, 'order-form/sent');
   });
 

@@ -27,19 +27,22 @@ test.beforeEach(async ({ control, company }) => {
 });
 
 for (const formName of ['shipment', 'document']) {
-  test(`${formName} form, loading and error`, async ({ openApp, company }) => {
+  test(`${formName} form, loading`, async ({ openApp, company }) => {
     const path = `${orderPath}/${formName}`;
-    const loadingPage = await openApp(company.manager, path, {
+    const page = await openApp(company.manager, path, {
       beforeLoad: (page) => holdRequests(page, orderPath),
     });
-    await expect(loadingPage.getByText(`Add ${formName}`)).toBeVisible();
-    await captureScreen(loadingPage, `${formName}-form/loading`);
+    await expect(page.getByText(`Add ${formName}`)).toBeVisible();
+    await captureScreen(page, `${formName}-form/loading`);
+  });
 
-    const failedPage = await openApp(company.manager, path, {
+  test(`${formName} form, error`, async ({ openApp, company }) => {
+    const path = `${orderPath}/${formName}`;
+    const page = await openApp(company.manager, path, {
       beforeLoad: (page) => failRequests(page, orderPath),
     });
-    await expect(failedPage.getByText("Couldn't load this")).toBeVisible();
-    await captureScreen(failedPage, `${formName}-form/error`);
+    await expect(page.getByText("Couldn't load this")).toBeVisible();
+    await captureScreen(page, `${formName}-form/error`);
   });
 }
 

@@ -40,6 +40,16 @@ test('prefills the quantity that remains', async () => {
   expect(await screen.findByLabelText(QUANTITY)).toHaveDisplayValue('7.500');
 });
 
+test('restores a removed lot on Undo', async () => {
+  await renderForm();
+  await enterText(QUANTITY, '3');
+  await pressButton('Remove Waxy Maize Starch');
+
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText(QUANTITY)).toHaveDisplayValue('3');
+});
+
 test('refuses a shipment without items', async () => {
   await renderForm({ shippedQuantity: '12.5' });
 

@@ -23,6 +23,8 @@ import {
 } from './trackingText';
 import { useCurrentTime } from './useCurrentTime';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function TrackingCard({ tracking }: { tracking: Tracking }): ReactElement {
   const insets = useSafeAreaInsets();
   const now = useCurrentTime();
@@ -33,7 +35,10 @@ export function TrackingCard({ tracking }: { tracking: Tracking }): ReactElement
   const staleWarning = positionAt && getStaleWarning(positionAt, now);
   const vehicleCaption =
     position && positionAt
-      ? joinDetails(formatUpdateTime(positionAt, now), formatCoordinates(position))
+      ? joinDetails(
+          formatUpdateTime(positionAt, now),
+          formatCoordinates(position).replaceAll(' ', NO_BREAK_SPACE),
+        )
       : t(`orders.shipments.mode.${mode}`);
 
   return (

@@ -11,7 +11,7 @@ import { spacing } from '../../../constants/theme';
 import { ProductPickerSheet } from '../../../containers/ProductPickerSheet';
 import { t } from '../../../i18n';
 import type { ProductSummary } from '../../../services/api/products';
-import { showInfoToast } from '../../../utils/toast';
+import { showRemovedToast } from '../forms/showRemovedToast';
 import { OrderLineCard } from './OrderLineCard';
 import type { OrderInput, OrderValues } from './orderSchema';
 
@@ -41,12 +41,7 @@ export function OrderLinesSection({
   function removeLine(index: number): void {
     const line = getValues(`lines.${index}`);
     remove(index);
-    showInfoToast(t('orderForm.lineRemoved'), {
-      action: {
-        label: t('common.actions.undo'),
-        onPress: () => insert(index, line, { shouldFocus: false }),
-      },
-    });
+    showRemovedToast(() => insert(index, line, { shouldFocus: false }));
   }
 
   return (

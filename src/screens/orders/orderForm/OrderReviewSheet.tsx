@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Group } from '../../../components/Card';
@@ -56,7 +57,7 @@ export function OrderReviewSheet({
             title={line.productName}
             subtitle={line.productCode}
             right={
-              <Text variant="row" isTabular>
+              <Text variant="row" align="right" isTabular style={styles.quantity}>
                 {formatQuantity(line.quantity, line.unit)}
               </Text>
             }
@@ -75,3 +76,7 @@ export function OrderReviewSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  quantity: { maxWidth: '45%' },
+});

@@ -59,7 +59,7 @@ export function ShipmentForm(target: ShipmentTarget): ReactElement {
       {draft.isRestored && <RestoredDraftBanner onStartOver={draft.startOver} />}
       <ScrollBody>
         <TransportFields control={form.control} />
-        {order.lines.length > 0 && <ShipmentItemsSection control={form.control} target={target} />}
+        {order.lines.length > 0 && <ShipmentItemsSection form={form} target={target} />}
         {shipment && (
           <Card>
             <FormTextField

@@ -1,22 +1,32 @@
 import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Section } from '../../../components/Section';
 import { spacing } from '../../../constants/theme';
 import { t } from '../../../i18n';
+import { showRemovedToast } from '../forms/showRemovedToast';
 import { ShipmentItemCard } from './ShipmentItemCard';
 import { getRemainingQuantity, type ShipmentTarget } from './shipmentQuantities';
-import { createLotInput, type ShipmentControl } from './shipmentSchema';
+import { createLotInput, type ShipmentInput, type ShipmentValues } from './shipmentSchema';
 
 interface ShipmentItemsSectionProps {
-  control: ShipmentControl;
+  form: UseFormReturn<ShipmentInput, unknown, ShipmentValues>;
   target: ShipmentTarget;
 }
 
-export function ShipmentItemsSection({ control, target }: ShipmentItemsSectionProps): ReactElement {
+export function ShipmentItemsSection({
+  form: { control, getValues },
+  target,
+}: ShipmentItemsSectionProps): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const indexedLots = fields.map((field, index) => ({ ...field, index }));
+
+  function removeLots(indexes: number[]): void {
+    const removedLots = indexes.map((index) => getValues(`lines.${index}`));
+    remove(indexes);
+    showRemovedToast(() => append(removedLots, { shouldFocus: false }));
+  }
 
   return (
     <Section title={t('shipments.items')}>
@@ -33,7 +43,7 @@ export function ShipmentItemsSection({ control, target }: ShipmentItemsSectionPr
               remainingQuantity={remainingQuantity}
               lots={lots}
               onAddLot={() => append(createLotInput(orderLine.id, newLotQuantity))}
-              onRemoveLots={remove}
+              onRemoveLots={removeLots}
             />
           );
         })}
