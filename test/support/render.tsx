@@ -2,6 +2,7 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure, renderAsync, renderHookAsync } from '@testing-library/react-native';
 import type { ComponentType, ReactNode } from 'react';
+import { VirtualizedList } from 'react-native';
 
 import { DialogHost } from '../../src/components/DialogHost';
 import { ToastHost } from '../../src/components/ToastHost';
@@ -13,6 +14,12 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // A response can arrive between two steps of a test, where React requires act().
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// So can the timer on which a list updates its visible range.
+const { setState } = VirtualizedList.prototype;
+VirtualizedList.prototype.setState = function setStateInAct(...parameters) {
+  act(() => setState.apply(this, parameters));
+};
 
 const PreviousScreen = () => null;
 
