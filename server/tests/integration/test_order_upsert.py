@@ -2,11 +2,13 @@ from datetime import UTC, date, datetime
 
 import pytest
 
+from apps.imports.importers.order_matching import StoredOrders
 from apps.notifications.models import Notification
 from apps.orders.models import Order, OrderEvent, Shipment
 from apps.orders.services.orders import change_order_eta, change_order_status
 from tests.catalog.factories import ProductFactory
 from tests.integration.clients import create_key_client
+from tests.orders.factories import OrderFactory
 from tests.support.concurrency import run_concurrently
 
 URL = "/integration/orders/SO-1"
@@ -150,3 +152,10 @@ def test_concurrent_requests_for_one_number_leave_one_order(api_key, body):
 
     assert sorted(statuses) == [200, 200, 200, 201]
     assert (Order.objects.count(), Shipment.objects.count()) == (1, 1)
+
+
+def test_order_that_an_import_creates_meanwhile_returns_409(erp_api, body, monkeypatch):
+    OrderFactory(number="SO-1")
+    monkeypatch.setattr(StoredOrders, "match", lambda self, record: None)
+
+    assert erp_api.put(URL, body).status_code == 409

@@ -3,7 +3,6 @@ from typing import Any, Generic
 
 from django.db import connection
 from django.db.models import Model, QuerySet
-from psycopg import sql
 
 from apps.common.errors import ModelT
 from apps.imports.diffs import Diff, describe_value
@@ -42,10 +41,8 @@ def list_lines(records: Iterable[Record]) -> list[Record]:
 def insert_rows(model: type[Model], instances: Iterable[Model]) -> None:
     """Insert with COPY: `bulk_create` spends half of a large import on building its SQL."""
     fields = model._meta.concrete_fields
-    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
-        sql.Identifier(model._meta.db_table),
-        sql.SQL(", ").join(sql.Identifier(field.column) for field in fields),
-    )
+    columns = ", ".join(f'"{field.column}"' for field in fields)
+    statement = f'COPY "{model._meta.db_table}" ({columns}) FROM STDIN'
     with (
         connection.wrap_database_errors,
         connection.cursor() as cursor,
