@@ -7,7 +7,7 @@ import path from 'node:path';
 import { PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from '../../../dev/scripts/paths';
 import { readServerEnvironment } from '../../../dev/scripts/server';
 import { expect, test as baseTest } from '../support';
-import { API_URL, APP_URL, PORT_BASE } from '../support/environment';
+import { API_URL, APP_PORT, APP_URL } from '../support/environment';
 
 interface EmptyServer {
   url: string;
@@ -30,7 +30,7 @@ async function findFreePort() {
 function createEnvironment(url: string, stateDirectory: string) {
   const environment = readServerEnvironment();
   const databaseUrl = new URL(environment.DATABASE_URL);
-  databaseUrl.pathname += `_e2e_${PORT_BASE}_empty`;
+  databaseUrl.pathname += `_e2e_${APP_PORT}_empty`;
   return {
     ...environment,
     DATABASE_URL: databaseUrl.href,
