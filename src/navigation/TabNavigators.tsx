@@ -87,5 +87,11 @@ export function ManagerTabs(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, elevation: 0 },
-  badge: { fontFamily: fonts.semibold, fontSize: 11 },
+  badge: {
+    fontFamily: fonts.semibold,
+    fontSize: 11,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineColor: colors.tabBar,
+  },
 });
