@@ -156,7 +156,8 @@ for (const [name, account] of [
 
   test(`${name} error`, async ({ openApp }) => {
     const page = await openApp(account, `/${name}`, {
-      beforeLoad: (page) => failRequests(page, `/${name}`),
+      // A pong would retry the request during the capture.
+      beforeLoad: (page) => Promise.all([failRequests(page, `/${name}`), muteChatSocket(page)]),
     });
     await expect(page.getByText("Couldn't load this")).toBeVisible();
     await captureScreen(page, `${name}/error`);

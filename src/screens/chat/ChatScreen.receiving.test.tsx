@@ -7,6 +7,7 @@ import {
   COMPANY_ID,
   createChatMessage,
   createChatMessages,
+  createChatRoute,
   createConversation,
   CUSTOMER,
   MANAGER,
@@ -42,6 +43,21 @@ test('catches up when a pong is ahead of the history', async () => {
   });
 
   expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+});
+
+test('catches up again when the request in flight predates the message', async () => {
+  const { api, socket, setServerMessages } = await renderChat(createChatMessages(1));
+  let releaseResponse = () => {};
+  const released = new Promise<void>((resolve) => (releaseResponse = resolve));
+  const outdatedRoute = createChatRoute(createChatMessages(2));
+  api.setRoutes({ 'GET /chat': (request) => released.then(() => outdatedRoute(request)) });
+  await socket.reconnect();
+  setServerMessages(createChatMessages(3));
+
+  await socket.receive({ type: 'message', ...createChatMessage(3) });
+  releaseResponse();
+
+  expect(await screen.findByText('Message 3')).toBeOnTheScreen();
 });
 
 test('requests only the missed messages after a reconnection', async () => {

@@ -64,17 +64,18 @@ export async function catchUpHistory(
   companyId: string,
   sequenceNumber: number,
 ): Promise<void> {
+  const queryKey = getHistoryKey(companyId);
+
   async function refetchIfBehind(): Promise<void> {
     const messages = getHistory(queryClient, companyId)?.messages ?? [];
     if (getLastSequenceNumber(messages) < sequenceNumber) {
-      const queryKey = getHistoryKey(companyId);
       await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
     }
   }
 
   await refetchIfBehind();
   // The first call can join a request that the server answered before it stored the message.
-  await refetchIfBehind();
+  if (queryClient.getQueryState(queryKey)?.status === 'success') await refetchIfBehind();
 }
 
 export function addMessageToHistory(queryClient: QueryClient, message: ChatMessage): void {
