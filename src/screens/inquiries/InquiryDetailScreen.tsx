@@ -57,11 +57,13 @@ function InquiryThread({ inquiry }: { inquiry: Inquiry }): ReactElement {
 export function InquiryDetailScreen({ route }: RootScreenProps<'InquiryDetail'>): ReactElement {
   const query = useInquiry(route.params.inquiryId);
   const { data } = query;
+  const isManager = useCurrentUser().role === 'manager';
+  const identifier = isManager ? data?.companyName : data?.reference;
   return (
     <Screen avoidsKeyboard>
       <StackHeader
         title={data?.subject ?? t('inquiries.detail.title')}
-        subtitle={data && joinDetails(data.reference, getStatusPill(data.status).label)}
+        subtitle={data && joinDetails(identifier, getStatusPill(data.status).label)}
       />
       <QueryView query={query}>{(inquiry) => <InquiryThread inquiry={inquiry} />}</QueryView>
     </Screen>

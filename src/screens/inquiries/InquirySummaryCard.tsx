@@ -11,6 +11,7 @@ import { sizes, spacing } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/me';
 import { t } from '../../i18n';
 import type { Inquiry } from '../../services/api/inquiries';
+import { joinDetails } from '../../utils/format';
 import { getStatusPill, getTypePill } from './pills';
 
 export function InquirySummaryCard({ inquiry }: { inquiry: Inquiry }): ReactElement {
@@ -38,7 +39,9 @@ export function InquirySummaryCard({ inquiry }: { inquiry: Inquiry }): ReactElem
           <Text selectable role="heading" variant="header">
             {inquiry.subject}
           </Text>
-          {isManager && <Text variant="caption">{inquiry.companyName}</Text>}
+          {isManager && (
+            <Text variant="caption">{joinDetails(inquiry.reference, inquiry.companyName)}</Text>
+          )}
         </View>
         {!!productId && !!productName && (
           <ListRow
