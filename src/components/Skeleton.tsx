@@ -6,7 +6,7 @@ import { Card, Group } from './Card';
 
 const ROW_KEYS = [0, 1, 2, 3];
 
-export type SkeletonVariant = 'cards' | 'rows' | 'detail' | 'thread';
+export type SkeletonVariant = 'cards' | 'rows' | 'detail' | 'thread' | 'map';
 
 function Bar({ width, height = 12 }: { width: DimensionValue; height?: number }): ReactElement {
   return <View style={[styles.bar, { width, height }]} />;
@@ -32,6 +32,18 @@ export function Skeleton({ variant }: { variant: SkeletonVariant }): ReactElemen
           </Card>
         ))}
       </View>
+    );
+  }
+
+  if (variant === 'map') {
+    return (
+      <>
+        <View style={styles.map} />
+        <Card style={styles.card}>
+          <Bar width={44} height={44} />
+          <TextLines />
+        </Card>
+      </>
     );
   }
 
@@ -73,6 +85,7 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thread: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm },
+  map: { flexGrow: 1, borderRadius: radii.card, backgroundColor: colors.border },
   bubble: { width: '70%', flexDirection: 'row' },
   ownBubble: { alignSelf: 'flex-end' },
   row: { flexDirection: 'row', padding: spacing.lg },

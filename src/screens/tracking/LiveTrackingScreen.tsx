@@ -36,7 +36,7 @@ export function LiveTrackingScreen({
           action={exitAction}
         />
       ) : (
-        <QueryView query={query}>
+        <QueryView query={query} skeleton="map">
           {(tracking) => (
             <>
               <ShipmentMap tracking={tracking} />
