@@ -26,7 +26,7 @@ test.describe('chat', () => {
 
     await getComposer(page).fill('Thank you, Daniel.');
     await goOffline(page);
-    await expect(page.getByText(/You're offline/)).toBeVisible();
+    await expect(page.getByRole('status').getByText(/You're offline/)).toBeVisible();
     await captureScreen(page, 'chat/offline');
   });
 
@@ -104,7 +104,7 @@ test.describe('conversations', () => {
     await captureScreen(page, 'conversations/content');
 
     await goOffline(page);
-    await expect(page.getByText(/You're offline/)).toBeVisible();
+    await expect(page.getByRole('status').getByText(/You're offline/)).toBeVisible();
     await captureScreen(page, 'conversations/offline');
   });
 

@@ -1,7 +1,7 @@
 import type { ThreadMessage } from '../../types/thread';
 import { toCalendarDate } from '../../utils/dates';
 
-export interface MessageRowLayout {
+interface MessageRowLayout {
   isFirstOfDay: boolean;
   isFirstOfAuthor: boolean;
 }

@@ -15,6 +15,9 @@ import {
 import { createCustomer } from '../../../test/support/factories';
 import { renderChat } from '../../../test/support/renderChat';
 
+// The list batches its updates on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 test('shows a message once when its frame arrives twice', async () => {
   const { socket } = await renderChat(createChatMessages(1));
 

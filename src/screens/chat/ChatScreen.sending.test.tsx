@@ -31,6 +31,9 @@ async function renderWithRefusedMessage() {
   return context;
 }
 
+// The list batches its updates on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 test('shows a message as sending before its ack', async () => {
   await renderWithUnacknowledgedMessage();
 

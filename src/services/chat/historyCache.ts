@@ -4,7 +4,7 @@ import type { ChatHistory, ChatMessage } from '../../types/chat';
 import { getLastSequenceNumber, hasGapBefore, joinMessages } from './messageSequence';
 
 /** The cache is written to the device on each change, so it holds only the newest messages. */
-export const MAX_CACHED_MESSAGE_COUNT = 100;
+const MAX_CACHED_MESSAGE_COUNT = 100;
 
 export const HISTORY_ROOT_KEY = ['chat'] as const;
 
