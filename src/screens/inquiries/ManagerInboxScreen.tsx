@@ -8,6 +8,7 @@ import { CompanyFilterChip } from '../../containers/CompanyPicker';
 import { QueryList } from '../../containers/QueryList';
 import { TabHeader } from '../../containers/TabHeader';
 import { useInquiries, useInquiryCounts } from '../../hooks/inquiries';
+import { useCurrentUser } from '../../hooks/me';
 import { t } from '../../i18n';
 import type { InquiryStatus, InquirySummary } from '../../services/api/inquiries';
 import type { TabScreenProps } from '../../types/navigation';
@@ -25,6 +26,7 @@ export function ManagerInboxScreen({ navigation }: TabScreenProps<'Inbox'>): Rea
   const [companyId, setCompanyId] = useState<string>();
   const inquiries = useInquiries({ status: [status], companyId });
   const counts = useInquiryCounts(companyId).data;
+  const company = useCurrentUser().managedCompanies.find(({ id }) => id === companyId);
   const nowMs = useMinuteClock();
 
   function renderInquiry(inquiry: InquirySummary): ReactElement {
@@ -45,7 +47,7 @@ export function ManagerInboxScreen({ navigation }: TabScreenProps<'Inbox'>): Rea
 
   return (
     <Screen>
-      <TabHeader title={t('common.navigation.inbox')} />
+      <TabHeader title={t('common.navigation.inbox')} subtitle={company?.name} />
       <Panel variant="toolbar">
         <ChipRow>
           {STATUSES.map((value) => (
