@@ -3704,6 +3704,17 @@ components:
       - type
     'Null':
       type: 'null'
+    OrderCompany:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
     OrderDetail:
       type: object
       properties:
@@ -3716,7 +3727,7 @@ components:
           type: string
           format: uuid
         company:
-          $ref: '#/components/schemas/CompanySummary'
+          $ref: '#/components/schemas/OrderCompany'
         orderDate:
           type: string
           format: date
@@ -3984,7 +3995,7 @@ components:
           type: string
           format: uuid
         company:
-          $ref: '#/components/schemas/CompanySummary'
+          $ref: '#/components/schemas/OrderCompany'
         orderDate:
           type: string
           format: date

@@ -1382,13 +1382,18 @@ export interface components {
             notification: components["schemas"]["Notification"];
         };
         Null: null;
+        OrderCompany: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+        };
         OrderDetail: {
             /** Format: uuid */
             id: string;
             number: string;
             /** Format: uuid */
             companyId: string;
-            company: components["schemas"]["CompanySummary"];
+            company: components["schemas"]["OrderCompany"];
             /** Format: date */
             orderDate: string;
             status: components["schemas"]["OrderStatus"];
@@ -1476,7 +1481,7 @@ export interface components {
             number: string;
             /** Format: uuid */
             companyId: string;
-            company: components["schemas"]["CompanySummary"];
+            company: components["schemas"]["OrderCompany"];
             /** Format: date */
             orderDate: string;
             status: components["schemas"]["OrderStatus"];

@@ -1,5 +1,5 @@
 from collections.abc import Iterable
-from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -8,20 +8,15 @@ from apps.accounts.models import Company, Role, User
 from apps.common.errors import NotFoundError, get_or_not_found
 
 
-@dataclass(frozen=True)
-class Profile:
-    user: User
-    company: Company | None
-    manager: User | None
-    managed_companies: list[Company]
-
-
-def get_profile(*, user: User) -> Profile:
-    if user.role == Role.CUSTOMER:
-        company = list_companies(user=user).select_related("manager").get()
-        return Profile(user, company=company, manager=company.manager, managed_companies=[])
-    managed_companies = list(list_companies(user=user))
-    return Profile(user, company=None, manager=None, managed_companies=managed_companies)
+def get_profile(*, user: User) -> dict[str, Any]:
+    companies = list_companies(user=user).values_list(
+        "id", "name", "manager_id", "manager__name", "manager__email", named=True
+    )
+    if user.role != Role.CUSTOMER:
+        return {"user": user, "company": None, "manager": None, "managed_companies": companies}
+    [company] = companies
+    manager = company if company.manager_id else None
+    return {"user": user, "company": company, "manager": manager, "managed_companies": []}
 
 
 def list_companies(*, user: User) -> QuerySet[Company]:

@@ -34,9 +34,9 @@ class AuthorSerializer(Serializer):
 
 
 class ManagerSerializer(Serializer):
-    id = serializers.UUIDField()
-    name = serializers.CharField()
-    email = serializers.CharField()
+    id = serializers.UUIDField(source="manager_id")
+    name = serializers.CharField(source="manager__name")
+    email = serializers.CharField(source="manager__email")
 
 
 class NotificationSettingsSerializer(Serializer):

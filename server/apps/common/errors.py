@@ -5,6 +5,7 @@ from typing import TypeVar
 from django.db.models import Model, QuerySet
 
 ModelT = TypeVar("ModelT", bound=Model)
+RowT = TypeVar("RowT")
 
 
 class ApplicationError(Exception):
@@ -65,7 +66,7 @@ class UnavailableError(ApplicationError):
         super().__init__("service_unavailable", message)
 
 
-def get_or_not_found(queryset: QuerySet[ModelT], **lookups: object) -> ModelT:
+def get_or_not_found(queryset: QuerySet[ModelT, RowT], **lookups: object) -> RowT:
     """Return the matching row. A missing row and a hidden row raise the same error."""
     try:
         return queryset.get(**lookups)

@@ -8,11 +8,17 @@ from django.db.migrations import RunSQL
 
 RESTRICTED_ROLE = "millrace_app"
 
-# The scalar subqueries are evaluated once per statement, which keeps indexes usable.
-VISIBLE_COMPANY_IDS = "(SELECT get_visible_company_ids())::uuid[]"
-CURRENT_USER_ID = "(SELECT get_current_user_id())"
 
-IS_COMPANY_VISIBLE = f"company_id = ANY({VISIBLE_COMPANY_IDS})"
+def build_company_condition(column: str) -> str:
+    """Return a condition that holds when `column` is the id of a visible company."""
+    # The selectors repeat this filter. With `= ANY`, PostgreSQL would count its selectivity twice,
+    # expect few rows, and sort a company's whole history instead of reading an index in order.
+    return f"array_position((SELECT get_visible_company_ids()), {column}) IS NOT NULL"
+
+
+# A scalar subquery is evaluated once per statement.
+CURRENT_USER_ID = "(SELECT get_current_user_id())"
+IS_COMPANY_VISIBLE = build_company_condition("company_id")
 IS_OWN_ROW = f"user_id = {CURRENT_USER_ID}"
 
 

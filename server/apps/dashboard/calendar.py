@@ -3,13 +3,12 @@
 from datetime import UTC, date, datetime, time, timedelta, timezone, tzinfo
 from typing import Any
 
-from django.db.models import Exists, F, OuterRef, QuerySet
+from django.db.models import Exists, F, OuterRef, Q
 
 from apps.accounts.models import User
 from apps.meetings.models import Meeting
 from apps.meetings.selectors import list_meetings
-from apps.orders.models import Order, OrderStatus, Shipment
-from apps.orders.models.orders import OPEN_STATUSES
+from apps.orders.models import OPEN_STATUSES, Order, OrderStatus, Shipment
 
 UPCOMING_EVENT_COUNT = 5
 MAX_UTC_OFFSET = timedelta(hours=14)
@@ -17,33 +16,31 @@ MAX_UTC_OFFSET = timedelta(hours=14)
 Delivery = dict[str, Any]
 CalendarEvent = Meeting | Delivery
 
-
-def list_shipment_deliveries(*, user: User) -> QuerySet[Shipment, Any]:
-    shipments = Shipment.objects.filter(
-        order__company_id__in=user.visible_company_ids, voided_at=None
-    ).exclude(order__status=OrderStatus.CANCELLED)
-    return shipments.order_by("eta", "id").values(
+# Built once. Each use adds the filter on the user's companies.
+SHIPMENT_DELIVERIES = (
+    Shipment.objects.filter(voided_at=None)
+    .exclude(order__status=OrderStatus.CANCELLED)
+    .order_by("eta", "id")
+    .values(
         "id",
         "eta",
         "delivered_at",
         "order_id",
         order_number=F("order__number"),
-        company_name=F("order__company__name"),
+        company_name=F("company__name"),
         destination=F("destination_name"),
         first_product_name=F("order__first_product_name"),
         line_count=F("order__line_count"),
     )
-
-
-def list_order_deliveries(*, user: User) -> QuerySet[Order, Any]:
-    """Return the orders that stand for their own delivery, because no shipment has an ETA."""
-    dated_shipments = Shipment.objects.filter(
-        order=OuterRef("id"), voided_at=None, eta__isnull=False
+)
+# An order stands for its own delivery when none of its shipments has an ETA.
+ORDER_DELIVERIES = (
+    Order.objects.exclude(status=OrderStatus.CANCELLED)
+    .exclude(
+        Exists(Shipment.objects.filter(order=OuterRef("id"), voided_at=None, eta__isnull=False))
     )
-    orders = Order.objects.filter(
-        ~Exists(dated_shipments), company_id__in=user.visible_company_ids
-    ).exclude(status=OrderStatus.CANCELLED)
-    return orders.order_by("eta", "id").values(
+    .order_by("eta", "id")
+    .values(
         "id",
         "eta",
         "delivered_at",
@@ -54,6 +51,7 @@ def list_order_deliveries(*, user: User) -> QuerySet[Order, Any]:
         company_name=F("company__name"),
         destination=F("ship_to"),
     )
+)
 
 
 def sort_events(events: list[CalendarEvent], time_zone: tzinfo) -> list[CalendarEvent]:
@@ -74,18 +72,18 @@ def list_calendar_events(*, user: User, from_date: date, to_date: date) -> list[
         ends_after=datetime.combine(from_date, time.min, UTC) - MAX_UTC_OFFSET,
         starts_before=datetime.combine(to_date, time.max, UTC) + MAX_UTC_OFFSET,
     )
-    shipments = list_shipment_deliveries(user=user).filter(eta__range=(from_date, to_date))
-    orders = list_order_deliveries(user=user).filter(eta__range=(from_date, to_date))
+    is_in_period = Q(company_id__in=user.visible_company_ids, eta__range=(from_date, to_date))
+    shipments = SHIPMENT_DELIVERIES.filter(is_in_period)
+    orders = ORDER_DELIVERIES.filter(is_in_period)
     return sort_events([*shipments, *orders, *meetings], UTC)
 
 
 def list_upcoming_events(*, user: User, utc_offset_minutes: int) -> list[CalendarEvent]:
     time_zone = timezone(timedelta(minutes=utc_offset_minutes))
     now = datetime.now(time_zone)
-    shipments = list_shipment_deliveries(user=user).filter(
-        order__status__in=OPEN_STATUSES, delivered_at=None, eta__gte=now.date()
-    )
-    orders = list_order_deliveries(user=user).filter(status__in=OPEN_STATUSES, eta__gte=now.date())
+    is_upcoming = Q(company_id__in=user.visible_company_ids, eta__gte=now.date())
+    shipments = SHIPMENT_DELIVERIES.filter(is_upcoming, delivered_at=None)
+    orders = ORDER_DELIVERIES.filter(is_upcoming, status__in=OPEN_STATUSES)
     meetings = list_meetings(user=user, ends_after=now)
     events: list[CalendarEvent] = [
         *shipments[:UPCOMING_EVENT_COUNT],

@@ -6,9 +6,9 @@ from apps.accounts.models import User
 from apps.chat.selectors import count_unread_messages
 from apps.dashboard.calendar import CalendarEvent, list_upcoming_events
 from apps.inquiries.selectors import count_open_inquiries
-from apps.orders.models import OrderEvent, OrderEventKind, OrderStatus
-from apps.orders.models.orders import OPEN_STATUSES
-from apps.orders.selectors import list_order_events, list_orders
+from apps.orders.models import OPEN_STATUSES, OrderStatus
+from apps.orders.rows import Row
+from apps.orders.selectors import list_latest_events, list_orders
 
 LATEST_CHANGE_COUNT = 8
 
@@ -20,15 +20,7 @@ class Dashboard:
     open_inquiry_count: int
     unread_chat_count: int
     upcoming_events: list[CalendarEvent]
-    latest_changes: list[OrderEvent]
-
-
-def list_latest_changes(*, user: User) -> list[OrderEvent]:
-    # A withdrawn document can no longer be downloaded, so only its withdrawal is listed.
-    events = list_order_events(user=user).exclude(
-        kind=OrderEventKind.DOCUMENT_ADDED, document__withdrawn_at__isnull=False
-    )
-    return list(events[:LATEST_CHANGE_COUNT])
+    latest_changes: list[Row]
 
 
 def get_dashboard(*, user: User, utc_offset_minutes: int) -> Dashboard:
@@ -41,5 +33,5 @@ def get_dashboard(*, user: User, utc_offset_minutes: int) -> Dashboard:
         open_inquiry_count=count_open_inquiries(user=user),
         unread_chat_count=count_unread_messages(user=user),
         upcoming_events=list_upcoming_events(user=user, utc_offset_minutes=utc_offset_minutes),
-        latest_changes=list_latest_changes(user=user),
+        latest_changes=list_latest_events(user=user, count=LATEST_CHANGE_COUNT),
     )

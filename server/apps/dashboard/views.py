@@ -16,7 +16,7 @@ from apps.dashboard.serializers import (
 
 
 class DashboardView(UserApiView):
-    @allow_roles(Role.CUSTOMER, Role.MANAGER)
+    @allow_roles(Role.CUSTOMER)
     @extend_schema(parameters=[DashboardQuerySerializer], responses=DashboardSerializer)
     def get(self, request: Request) -> Response:
         options = DashboardQuerySerializer.parse(request.query_params)

@@ -8,11 +8,21 @@ from apps.accounts.selectors import get_company_ids
 from apps.common.errors import get_or_not_found
 from apps.meetings.models import Meeting
 
+MEETINGS = Meeting.objects.select_related("company", "created_by").only(
+    "title",
+    "start_at",
+    "end_at",
+    "location",
+    "cancelled_at",
+    "company__name",
+    "created_by__name",
+    "created_by__role",
+)
+
 
 def list_visible_meetings(*, user: User, company_id: UUID | None = None) -> QuerySet[Meeting]:
     company_ids = get_company_ids(user=user, company_id=company_id)
-    meetings = Meeting.objects.filter(company_id__in=company_ids)
-    return meetings.select_related("company", "created_by")
+    return MEETINGS.filter(company_id__in=company_ids)
 
 
 def list_meetings(

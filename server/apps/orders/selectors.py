@@ -2,18 +2,19 @@ import struct
 from collections.abc import Collection
 from datetime import UTC, date, datetime
 from functools import lru_cache
+from typing import Any
 from uuid import UUID
 
 from django.db import connection
-from django.db.models import F, Prefetch, Q, QuerySet, Sum
+from django.db.models import Prefetch, Q, QuerySet
 
 from apps.accounts.models import User
 from apps.accounts.selectors import get_company_ids
 from apps.common.errors import ConflictError, get_or_not_found
+from apps.orders import rows
 from apps.orders.models import (
     Order,
-    OrderEvent,
-    OrderLine,
+    OrderEventKind,
     Shipment,
     ShipmentLine,
     ShippingDocument,
@@ -55,31 +56,27 @@ def get_order(*, user: User, order_id: UUID) -> Order:
     return get_or_not_found(list_orders(user=user), id=order_id)
 
 
-def get_order_detail(*, user: User, order_id: UUID) -> Order:
-    """Return the order with the lists that OrderDetailSerializer reads."""
-    lines = OrderLine.objects.order_by("line_number").annotate(
-        is_product_archived=F("product__is_archived"),
-        shipped_quantity=Sum(
-            "shipment_lines__quantity", filter=Q(shipment_lines__shipment__voided_at=None)
-        ),
-    )
-    shipments = Shipment.objects.filter(voided_at=None).order_by("created_at", "number")
-    documents = ShippingDocument.objects.filter(withdrawn_at=None).order_by("-created_at")
-    events = OrderEvent.objects.select_related("shipment", "document", "actor").order_by("-at")
-    orders = list_orders(user=user).select_related("company")
-    orders = orders.prefetch_related(
-        Prefetch("lines", lines, to_attr="sorted_lines"),
-        Prefetch("shipments", prefetch_shipment_lines(shipments), to_attr="current_shipments"),
-        Prefetch("documents", documents, to_attr="current_documents"),
-        Prefetch("events", events, to_attr="history"),
-    )
-    return get_or_not_found(orders, id=order_id)
+def list_order_summaries(*, user: User, **filters: Any) -> QuerySet[Order, Any]:
+    return list_orders(user=user, **filters).values(*rows.SUMMARY_COLUMNS)
 
 
-def list_order_events(*, user: User) -> QuerySet[OrderEvent]:
-    """Return events, newest first, with the rows that OrderEventSerializer reads."""
-    events = OrderEvent.objects.filter(company_id__in=user.visible_company_ids)
-    return events.select_related("order", "shipment", "document", "actor").order_by("-at", "-id")
+def get_order_detail(*, user: User, order_id: UUID) -> rows.Row:
+    order = get_or_not_found(rows.ORDER_ROWS, id=order_id, company_id__in=user.visible_company_ids)
+    shipments = rows.load_shipments(order_id=order_id, order_status=order["status"])
+    return {
+        **order,
+        "lines": rows.load_lines(order_id=order_id, shipments=shipments),
+        "shipments": shipments,
+        "documents": list(rows.DOCUMENT_ROWS.filter(order_id=order_id)),
+        "history": rows.nest_event_relations(rows.EVENT_ROWS.filter(order_id=order_id)),
+    }
+
+
+def list_latest_events(*, user: User, count: int) -> list[rows.Row]:
+    # A withdrawn document can no longer be downloaded, so only its withdrawal is listed.
+    is_current = Q(document__withdrawn_at=None) | Q(kind=OrderEventKind.DOCUMENT_WITHDRAWN)
+    events = rows.EVENT_ROWS.filter(is_current, company_id__in=user.visible_company_ids)
+    return rows.nest_event_relations(events[:count])
 
 
 def get_document(*, user: User, order_id: UUID, document_id: UUID) -> ShippingDocument:
@@ -89,7 +86,7 @@ def get_document(*, user: User, order_id: UUID, document_id: UUID) -> ShippingDo
 
 def list_shipments(*, user: User) -> QuerySet[Shipment]:
     """Return the shipments that are not voided, each with its order."""
-    shipments = Shipment.objects.filter(order__company_id__in=user.visible_company_ids)
+    shipments = Shipment.objects.filter(company_id__in=user.visible_company_ids)
     return shipments.filter(voided_at=None).select_related("order")
 
 
@@ -97,9 +94,10 @@ def get_shipment(*, user: User, shipment_id: UUID) -> Shipment:
     return get_or_not_found(list_shipments(user=user), id=shipment_id)
 
 
-def get_shipment_detail(*, user: User, shipment_id: UUID) -> Shipment:
-    """Return the shipment with the lines that ShipmentSerializer reads."""
-    return get_or_not_found(prefetch_shipment_lines(list_shipments(user=user)), id=shipment_id)
+def get_shipment_detail(*, user: User, shipment_id: UUID) -> rows.Row:
+    order = get_shipment(user=user, shipment_id=shipment_id).order
+    shipments = rows.load_shipments(order_id=order.id, order_status=order.status)
+    return next(shipment for shipment in shipments if shipment["id"] == shipment_id)
 
 
 def prefetch_shipment_lines(shipments: QuerySet[Shipment]) -> QuerySet[Shipment]:

@@ -7,14 +7,22 @@ from config.settings.environment import env
 
 REDIS_TIMEOUTS = {"socket_timeout": 1, "socket_connect_timeout": 1}
 
+SESSION_SETTINGS = {
+    # The restricted role is the default, so code that enters no scope sees no rows.
+    "role": RESTRICTED_ROLE,
+    # Row policies inflate cost estimates. Compiling a query or starting workers for it would
+    # then take longer than running it.
+    "jit": "off",
+    "max_parallel_workers_per_gather": 0,
+}
+
 
 def build_database_settings(url: str) -> dict[str, Any]:
     database: dict[str, Any] = env.db_url_config(url)
     database["ATOMIC_REQUESTS"] = True
     database["OPTIONS"] = {
         **database.get("OPTIONS", {}),
-        # The restricted role is the default, so code that enters no scope sees no rows.
-        "options": f"-c role={RESTRICTED_ROLE}",
+        "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
         "pool": {
             "min_size": 1,
             "max_size": env.int("DATABASE_POOL_SIZE", default=10),

@@ -71,6 +71,7 @@ class ShipmentFactory(SummarizedFactory):
         model = Shipment
 
     order = factory.SubFactory(OrderFactory)
+    company = factory.SelfAttribute("order.company")
     number = factory.Sequence(lambda index: f"SH-{index:05}")
     mode = ShipmentMode.TRUCK
 

@@ -4,7 +4,7 @@ from apps.common.row_security import (
     CURRENT_USER_ID,
     IS_COMPANY_VISIBLE,
     IS_OWN_ROW,
-    VISIBLE_COMPANY_IDS,
+    build_company_condition,
     restrict_rows,
 )
 
@@ -39,7 +39,7 @@ class Migration(migrations.Migration):
     dependencies = [("accounts", "0001_initial"), ("common", "0001_initial")]
 
     operations = [
-        restrict_rows("accounts_company", f"id = ANY({VISIBLE_COMPANY_IDS})", privileges="SELECT"),
+        restrict_rows("accounts_company", build_company_condition("id"), privileges="SELECT"),
         # Staff stay visible, because a former manager is still the author of their messages.
         restrict_rows(
             "accounts_user",

@@ -1,4 +1,4 @@
-from django.contrib.postgres.operations import TrigramExtension
+from django.contrib.postgres.operations import BtreeGinExtension, TrigramExtension
 from django.db import migrations
 
 from apps.common.row_security import RESTRICTED_ROLE
@@ -28,6 +28,7 @@ class Migration(migrations.Migration):
 
     operations = [
         TrigramExtension(),
+        BtreeGinExtension(),
         migrations.RunSQL(CREATE_ROLE, reverse_sql=migrations.RunSQL.noop),
         migrations.RunSQL(
             CREATE_FUNCTIONS,

@@ -52,7 +52,10 @@ def import_shipments(
                 else:
                     fields = select_fields(record, NEW_FIELD_BY_COLUMN)
                     shipment, _ = create_shipment(
-                        order=order, number=record.key, lines=lines, **fields
+                        order=order,
+                        number=record.key,
+                        lines=lines,
+                        **fields,
                     )
                     save_fields(shipment, {"erp_eta": shipment.eta})
                 report.add_creation(record, f"Order {order.number}, by {shipment.mode}")
@@ -78,7 +81,10 @@ def validate_delivery_time(record: Record) -> None:
 
 def build_shipment(record: Record, order: Order) -> Shipment:
     shipment = Shipment(
-        order=order, number=record.key, **select_fields(record, NEW_FIELD_BY_COLUMN)
+        order=order,
+        company_id=order.company_id,
+        number=record.key,
+        **select_fields(record, NEW_FIELD_BY_COLUMN),
     )
     shipment.erp_eta = shipment.eta
     shipment.destination_name = shipment.destination_name or order.ship_to

@@ -165,6 +165,15 @@ class Migration(migrations.Migration):
                         to="orders.order",
                     ),
                 ),
+                (
+                    "company",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="+",
+                        to="accounts.company",
+                    ),
+                ),
             ],
         ),
         migrations.CreateModel(
@@ -450,7 +459,17 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="order",
             index=django.contrib.postgres.indexes.GinIndex(
-                fields=["search_text"], name="order_search", opclasses=["gin_trgm_ops"]
+                fields=["company", "search_text"],
+                name="order_search",
+                opclasses=["uuid_ops", "gin_trgm_ops"],
             ),
+        ),
+        migrations.AddIndex(
+            model_name="order",
+            index=models.Index(fields=["company", "eta"], name="order_company_eta"),
+        ),
+        migrations.AddIndex(
+            model_name="shipment",
+            index=models.Index(fields=["company", "eta"], name="shipment_company_eta"),
         ),
     ]

@@ -20,12 +20,7 @@ class Migration(migrations.Migration):
                 table="orders_orderline", column="order_id", parent_table="orders_order"
             ),
         ),
-        restrict_rows(
-            "orders_shipment",
-            build_parent_condition(
-                table="orders_shipment", column="order_id", parent_table="orders_order"
-            ),
-        ),
+        restrict_rows("orders_shipment", IS_COMPANY_VISIBLE),
         restrict_rows(
             "orders_shippingdocument",
             build_parent_condition(

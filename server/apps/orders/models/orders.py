@@ -73,9 +73,14 @@ class Order(UuidModel):
                 name="order_company_date", fields=["company", "order_date", "created_at", "id"]
             ),
             models.Index(name="order_company_status", fields=["company", "status", "order_date"]),
+            models.Index(name="order_company_eta", fields=["company", "eta"]),
             # Serves lists that span many companies.
             models.Index(name="order_date", fields=["order_date", "created_at", "id"]),
-            GinIndex(name="order_search", fields=["search_text"], opclasses=["gin_trgm_ops"]),
+            GinIndex(
+                name="order_search",
+                fields=["company", "search_text"],
+                opclasses=["uuid_ops", "gin_trgm_ops"],
+            ),
         ]
 
     def __str__(self) -> str:

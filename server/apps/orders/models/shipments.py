@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from django.db import models
 from django.utils import timezone
 
@@ -13,8 +15,14 @@ class ShipmentMode(models.TextChoices):
     SHIP = "ship", "Ship"
 
 
+def can_track_shipment(*, delivered_at: datetime | None, order_status: str) -> bool:
+    return delivered_at is None and order_status == OrderStatus.IN_TRANSIT
+
+
 class Shipment(UuidModel):
     order = models.ForeignKey(Order, models.CASCADE, related_name="shipments", db_index=False)
+    # Repeats the order's company, so that a company's calendar comes from one index.
+    company = models.ForeignKey(Company, models.PROTECT, related_name="+", db_index=False)
     number = models.CharField(max_length=60)
     mode = models.CharField(max_length=5, choices=ShipmentMode)
     carrier_ref = models.CharField("carrier reference", max_length=60, blank=True, db_index=True)
@@ -37,13 +45,14 @@ class Shipment(UuidModel):
         constraints = [
             models.UniqueConstraint(name="shipment_number_unique", fields=["order", "number"])
         ]
+        indexes = [models.Index(name="shipment_company_eta", fields=["company", "eta"])]
 
     def __str__(self) -> str:
         return self.number
 
     @property
     def is_trackable(self) -> bool:
-        return self.delivered_at is None and self.order.status == OrderStatus.IN_TRANSIT
+        return can_track_shipment(delivered_at=self.delivered_at, order_status=self.order.status)
 
     @property
     def latest_fix(self) -> Fix | None:

@@ -13,7 +13,7 @@ from apps.orders.serializers.shipments import ShipmentSummarySerializer
 class OrderEventSerializer(Serializer):
     id = serializers.UUIDField()
     orderId = serializers.UUIDField(source="order_id")
-    orderNumber = serializers.CharField(source="order.number")
+    orderNumber = serializers.CharField(source="order__number")
     kind = serializers.ChoiceField(OrderEventKind.choices)
     to = serializers.ChoiceField(OrderStatus.choices, source="to_status", allow_null=True)
     fromEta = serializers.DateField(source="from_eta", allow_null=True)

@@ -3,7 +3,6 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from apps.accounts.serializers import CompanySummarySerializer
 from apps.common.serializers import ClientIdField, Serializer
 from apps.orders import transitions
 from apps.orders.models import Order, OrderStatus, Unit
@@ -19,11 +18,16 @@ from apps.orders.serializers.fields import (
 from apps.orders.serializers.shipments import ShipmentSerializer
 
 
+class OrderCompanySerializer(Serializer):
+    id = serializers.UUIDField(source="company_id")
+    name = serializers.CharField(source="company__name")
+
+
 class OrderSummarySerializer(Serializer):
     id = serializers.UUIDField()
     number = serializers.CharField()
     companyId = serializers.UUIDField(source="company_id")
-    company = CompanySummarySerializer()
+    company = OrderCompanySerializer(source="*")
     orderDate = serializers.DateField(source="order_date")
     status = serializers.ChoiceField(OrderStatus.choices)
     eta = serializers.DateField(allow_null=True)
@@ -56,14 +60,14 @@ class OrderDetailSerializer(OrderSummarySerializer):
     shipTo = NullableTextField(source="ship_to")
     requestedDate = serializers.DateField(source="requested_date", allow_null=True)
     nextStatuses = serializers.SerializerMethodField("get_next_statuses")
-    lines = OrderLineSerializer(source="sorted_lines", many=True)
-    shipments = ShipmentSerializer(source="current_shipments", many=True)
-    documents = ShippingDocumentSerializer(source="current_documents", many=True)
+    lines = OrderLineSerializer(many=True)
+    shipments = ShipmentSerializer(many=True)
+    documents = ShippingDocumentSerializer(many=True)
     history = OrderEventSerializer(many=True, help_text="Newest first.")
 
     @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(OrderStatus.choices)))
-    def get_next_statuses(self, order: Order) -> list[OrderStatus]:
-        return transitions.get_next_statuses(order.status)
+    def get_next_statuses(self, order: dict[str, Any]) -> list[OrderStatus]:
+        return transitions.get_next_statuses(order["status"])
 
 
 class OrderFilterSerializer(Serializer):

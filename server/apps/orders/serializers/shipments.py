@@ -20,9 +20,9 @@ class DestinationSerializer(Serializer):
 class ShipmentLineSerializer(Serializer):
     id = serializers.UUIDField()
     orderLineId = serializers.UUIDField(source="order_line_id")
-    productName = serializers.CharField(source="order_line.product_name")
+    productName = serializers.CharField(source="product_name")
     quantity = QuantityField()
-    unit = serializers.ChoiceField(Unit.choices, source="order_line.unit")
+    unit = serializers.ChoiceField(Unit.choices)
     lotNumber = NullableTextField(source="lot_number")
     bestBefore = serializers.DateField(source="best_before", allow_null=True)
 
@@ -43,7 +43,7 @@ class ShipmentHeaderSerializer(ShipmentSummarySerializer):
 class ShipmentSerializer(ShipmentHeaderSerializer):
     deliveredAt = serializers.DateTimeField(source="delivered_at", allow_null=True)
     isTrackable = serializers.BooleanField(source="is_trackable")
-    lines = ShipmentLineSerializer(source="sorted_lines", many=True)
+    lines = ShipmentLineSerializer(many=True)
 
 
 class NewDestinationSerializer(Serializer):

@@ -42,7 +42,7 @@ def create_shipment(
     if order.status == OrderStatus.CANCELLED:
         raise ConflictError("order_closed", "This order was cancelled, so it can't be shipped.")
 
-    shipment = Shipment(order=order, client_id=client_id, **values)
+    shipment = Shipment(order=order, company_id=order.company_id, client_id=client_id, **values)
     shipment.number = shipment.number or generate_shipment_number(order)
     shipment.destination_name = shipment.destination_name or order.ship_to
     if order.status == OrderStatus.DELIVERED:

@@ -31,7 +31,7 @@ class OrderListView(UserApiView):
     def get(self, request: Request) -> Response:
         """Orders, newest first. `from` and `to` bound the order date, inclusively."""
         filters = OrderFilterSerializer.parse(request.query_params)
-        orders = selectors.list_orders(user=self.user, **filters).select_related("company")
+        orders = selectors.list_order_summaries(user=self.user, **filters)
         return self.build_page_response(orders, OrderSummarySerializer)
 
     @allow_roles(Role.CUSTOMER)
