@@ -70,7 +70,7 @@ test('dashboard, long content', async ({ openApp, control, company }) => {
   });
   const order = await control.createRecord('orders.factories.OrderFactory', {
     company,
-    number: 'SO-2027-EXPORT-000104820',
+    number: `SO-2027-EXPORT-${company.customer_number}`,
     eta: getDateFromToday(5),
   });
   await control.createRecord('orders.factories.OrderLineFactory', {
