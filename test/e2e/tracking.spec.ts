@@ -114,8 +114,8 @@ test('an order from the integration API reaches the customer as a push and on th
     lines: [{ lineNumber: 1, productCode: product.code, quantity: '12.500', unit: 't' }],
     shipments: [{ shipmentNumber: `${number}-1`, mode: 'ship', carrierRef }],
   });
-  const page = await openApp(company.customer, '/profile');
-  await page.waitForResponse((response) => response.url().includes('/notifications'));
+  const page = await openApp(company.customer, '/orders');
+  await expect(page.getByText(number, { exact: true })).toBeVisible();
 
   await erp.put(`/orders/${number}`, { status: 'in_transit' });
   await erp.post('/positions', {

@@ -77,9 +77,10 @@ test.describe('tracking', () => {
     await captureScreen(page, 'tracking/map-failed');
   });
 
-  test('no longer in transit', async ({ openApp, createApiClient, company }) => {
-    await (await createApiClient(company.manager)).post(`${path}/delivery`);
-    const page = await openApp(company.customer, path);
+  test('no longer in transit', async ({ openApp, control, company }) => {
+    const fields = { delivered_at: new Date().toISOString() };
+    const { shipment } = await createTrackedShipment(control, company, { route: [], fields });
+    const page = await openApp(company.customer, `/shipments/${shipment.id}`);
     await expect(page.getByText("This shipment isn't in transit")).toBeVisible();
 
     await captureScreen(page, 'tracking/ended');

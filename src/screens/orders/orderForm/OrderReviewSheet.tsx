@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Group } from '../../../components/Card';
@@ -8,6 +8,7 @@ import { KeyValueRow } from '../../../components/KeyValueRow';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { spacing } from '../../../constants/theme';
 import { useIsOnline } from '../../../hooks/connectivity';
 import { t } from '../../../i18n';
 import { formatWeekdayDate } from '../../../utils/dates';
@@ -52,16 +53,14 @@ export function OrderReviewSheet({
     <Sheet isVisible={isVisible} title={t('orderForm.review')} footer={footer} onClose={onClose}>
       <Group>
         {lines.map((line, index) => (
-          <ListRow
-            key={index}
-            title={line.productName}
-            subtitle={line.productCode}
-            right={
-              <Text variant="row" align="right" isTabular style={styles.quantity}>
+          <ListRow key={index} title={line.productName}>
+            <View style={styles.lineDetails}>
+              <Text variant="caption">{line.productCode}</Text>
+              <Text variant="row" isTabular>
                 {formatQuantity(line.quantity, line.unit)}
               </Text>
-            }
-          />
+            </View>
+          </ListRow>
         ))}
       </Group>
       <Group>
@@ -78,5 +77,12 @@ export function OrderReviewSheet({
 }
 
 const styles = StyleSheet.create({
-  quantity: { maxWidth: '45%' },
+  // The quantity wraps as a whole: a number split across two lines reads as another number.
+  lineDetails: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });
