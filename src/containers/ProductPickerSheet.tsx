@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { useProductQuery, useProductSearch } from '../hooks/products';
+import { useProductSearch } from '../hooks/products';
+import { useSearchQuery } from '../hooks/useSearchQuery';
 import { t } from '../i18n';
 import type { ProductSummary } from '../services/api/products';
 import type { SelectOption } from '../types/ui';
@@ -26,7 +27,7 @@ export function ProductPickerSheet({
   ...sheetProps
 }: ProductPickerSheetProps): ReactElement {
   const [text, setText] = useState('');
-  const search = useProductSearch({ q: useProductQuery(text) }, sheetProps.isVisible);
+  const search = useProductSearch({ q: useSearchQuery(text) }, sheetProps.isVisible);
   return (
     <SearchSelectSheet<ProductSummary>
       {...sheetProps}

@@ -9,7 +9,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { useApi } from '../context/ServicesContext';
 import {
@@ -25,7 +24,6 @@ import {
 import { findProductCard, productKeys } from '../services/query/productCache';
 
 const PAGE_SIZE = 20;
-const SEARCH_DEBOUNCE_MS = 250;
 
 interface ProductSearchResult {
   products: ProductCard[];
@@ -36,14 +34,6 @@ function mergePages({ pages }: InfiniteData<ProductPage>): ProductSearchResult {
   // A product that was added between two requests shifts the pages, which repeats one result.
   const products = new Map(pages.flatMap((page) => page.results).map((card) => [card.id, card]));
   return { products: [...products.values()], totalCount: pages[0]?.totalCount ?? 0 };
-}
-
-/** Converts the text of a search field to the debounced `q` parameter. */
-export function useProductQuery(text: string): string | undefined {
-  const query = text.trim();
-  const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
-  // Clearing the field takes effect at once.
-  return query && debouncedQuery ? debouncedQuery : undefined;
 }
 
 export function useProductSearch(

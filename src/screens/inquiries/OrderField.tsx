@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { SelectField } from '../../components/SelectField';
 import { SearchSelectSheet } from '../../containers/SearchSelectSheet';
 import { useCachedOrderSummary, useOrder, useOrders } from '../../hooks/orders';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { t } from '../../i18n';
 import type { OrderSummary } from '../../types/orders';
 import type { SelectOption } from '../../types/ui';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 interface OrderFieldProps {
   /** The order's id. */
@@ -38,8 +36,7 @@ function formatSelectedOrder(order?: OrderSummary): string {
 export function OrderField({ value, onChange, error }: OrderFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
-  const orders = useOrders({ q: query || undefined });
+  const orders = useOrders({ q: useSearchQuery(searchText) });
   const order = useOrder(value ?? undefined).data;
   const cachedSummary = useCachedOrderSummary(value ?? '');
 

@@ -10,7 +10,8 @@ import { SectionLabel } from '../../components/Section';
 import { QueryList } from '../../containers/QueryList';
 import { TabHeader } from '../../containers/TabHeader';
 import { useSetBookmark } from '../../hooks/bookmarks';
-import { useProductFacets, useProductQuery, useProductSearch } from '../../hooks/products';
+import { useProductFacets, useProductSearch } from '../../hooks/products';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { t } from '../../i18n';
 import type { ProductCard } from '../../services/api/products';
 import type { TabScreenProps } from '../../types/navigation';
@@ -21,7 +22,7 @@ import { ProductRow } from './ProductRow';
 export function ProductSearchScreen({ navigation }: TabScreenProps<'Products'>): ReactElement {
   const [text, setText] = useState('');
   const [selection, setSelection] = useState(EMPTY_SELECTION);
-  const q = useProductQuery(text);
+  const q = useSearchQuery(text);
   const search = useProductSearch({ q, ...selection });
   const facets = useProductFacets({ q, ...selection });
   const setBookmark = useSetBookmark();

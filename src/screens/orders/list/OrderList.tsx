@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { QueryList } from '../../../containers/QueryList';
 import { useOrders } from '../../../hooks/orders';
+import { useSearchQuery } from '../../../hooks/useSearchQuery';
 import { t } from '../../../i18n';
 import type { OrderSummary } from '../../../types/orders';
 import { formatMonthYear } from '../../../utils/dates';
@@ -17,8 +17,6 @@ import {
 import { OrderRow } from './OrderRow';
 import { OrderToolbar } from './OrderToolbar';
 
-const SEARCH_DEBOUNCE_MS = 300;
-
 interface OrderListProps {
   initialStatus?: StatusFilter;
   isManager: boolean;
@@ -28,12 +26,8 @@ export function OrderList({ initialStatus, isManager }: OrderListProps): ReactEl
   const navigation = useNavigation();
   const listRef = useRef<FlatList<OrderSummary>>(null);
   const [filters, setFilters] = useState(() => createListFilters(initialStatus));
-  const [debouncedText] = useDebounce(filters.searchText, SEARCH_DEBOUNCE_MS);
-  // A cleared search applies without the delay.
-  const orderFilters = toOrderFilters({
-    ...filters,
-    searchText: filters.searchText && debouncedText,
-  });
+  const searchText = useSearchQuery(filters.searchText) ?? '';
+  const orderFilters = toOrderFilters({ ...filters, searchText });
   const query = useOrders(orderFilters);
 
   const openOrder = useCallback(
