@@ -3,3 +3,7 @@
 wsgi_app = "config.wsgi:application"
 worker_class = "gthread"
 threads = 4
+# Longer than the proxy's upstream keepalive_timeout, so the proxy never reuses a closed connection.
+keepalive = 75
+# Processes are managed by signals. Instances of one user would share the control socket's path.
+control_socket_disable = True

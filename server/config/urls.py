@@ -21,4 +21,4 @@ urlpatterns = [
 
 handler400 = "apps.common.exception_handlers.handle_bad_request"
 handler404 = "apps.common.exception_handlers.handle_not_found"
-handler500 = "apps.common.exception_handlers.handle_server_error"
+handler500 = "apps.common.views.handle_uncaught_exception"

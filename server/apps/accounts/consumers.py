@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from collections.abc import Callable
 from typing import Any, ClassVar, TypeVar
@@ -6,14 +7,16 @@ from uuid import UUID
 
 import orjson
 from channels.db import database_sync_to_async
+from channels.exceptions import StopConsumer
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.db import InterfaceError, OperationalError
+from redis import RedisError
 from rest_framework.exceptions import ValidationError
 from rest_framework_simplejwt.tokens import AccessToken
 
 from apps.accounts.models import User
 from apps.accounts.scope import SessionExpiredError, user_scope
-from apps.accounts.sockets import Frame, SocketName, get_group_name
+from apps.accounts.sockets import Frame, SocketName, check_channel_layer, get_group_name
 from apps.accounts.tokens import decode_token
 from apps.common.errors import ApplicationError
 from apps.common.exception_handlers import build_error_body, convert_validation_error
@@ -26,6 +29,7 @@ ResultT = TypeVar("ResultT")
 
 CLOSE_UNAUTHORIZED = 4401
 CLOSE_UNAVAILABLE = 4503
+CHANNEL_LAYER_TIMEOUT_SECONDS = 10
 
 
 def parse_frame(text: str | None) -> Frame:
@@ -54,14 +58,34 @@ class UserConsumer(AsyncWebsocketConsumer):
         """Whether `user`, as stored now, may get `frame`. Runs in the user's scope."""
         raise NotImplementedError
 
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            # Channels subscribes before `connect` runs, and leaks a queue when that fails.
+            async with asyncio.timeout(CHANNEL_LAYER_TIMEOUT_SECONDS):
+                await check_channel_layer()
+        except (RedisError, TimeoutError) as error:
+            logger.error("Channel layer unavailable: %s", type(error).__name__)
+            await receive()
+            await send({"type": "websocket.accept"})
+            await send({"type": "websocket.close", "code": CLOSE_UNAVAILABLE})
+        else:
+            await super().__call__(scope, receive, send)
+
+    async def websocket_disconnect(self, message: Any) -> None:
+        try:
+            await super().websocket_disconnect(message)
+        except RedisError:
+            # The channel has left its group in this process before Redis is told.
+            raise StopConsumer from None
+
     async def dispatch(self, message: dict[str, Any]) -> None:
         try:
             await super().dispatch(message)
         except SessionExpiredError:
             await self.close_with_code(CLOSE_UNAUTHORIZED)
-        except (OperationalError, InterfaceError) as error:
+        except (OperationalError, InterfaceError, RedisError) as error:
             # The app reconnects and catches up, so the frame is not lost.
-            logger.error("Database unavailable: %s", type(error).__name__)
+            logger.error("Database or Redis unavailable: %s", type(error).__name__)
             await self.close_with_code(CLOSE_UNAVAILABLE)
 
     async def connect(self) -> None:

@@ -1,3 +1,5 @@
+from functools import partial
+
 from asgiref.sync import async_to_sync
 from celery import shared_task
 from django.contrib.sessions.models import Session
@@ -9,8 +11,8 @@ from apps.accounts.password_mail import send_password_mail
 from apps.accounts.selectors import list_company_members
 from apps.accounts.sockets import Frame, send_frame_to_users
 from apps.accounts.throttling import ATTEMPT_WINDOW
-from apps.common.database import system_scope
-from apps.common.mail import suppress_recipient_refusal
+from apps.common.database import system_scope, try_transaction_lock
+from apps.common.mail import attempt_delivery
 
 
 @shared_task
@@ -29,20 +31,22 @@ def broadcast_company_frame(company_id: str, frame: Frame) -> None:
 @shared_task
 def send_password_mails() -> None:
     """Send each waiting mail. One that SMTP does not accept waits for the next run."""
-    waiting_users = (
-        User.objects.filter(password_mail_requested_at__isnull=False)
-        .order_by("password_mail_requested_at")
-        .select_for_update(skip_locked=True, no_key=True)
-    )
-    while True:
+    waiting_users = User.objects.filter(password_mail_requested_at__isnull=False)
+    with system_scope():
+        user_ids = list(
+            waiting_users.order_by("password_mail_requested_at").values_list("id", flat=True)
+        )
+
+    for user_id in user_ids:
         with system_scope():
-            user = waiting_users.first()
-            if user is None:
-                return
-            with suppress_recipient_refusal():
-                send_password_mail(user)
-            user.password_mail_requested_at = None
-            user.save(update_fields=["password_mail_requested_at"])
+            # A row lock would make the user's requests wait for the SMTP server.
+            if not try_transaction_lock(f"password_mail:{user_id}"):
+                continue
+            user = waiting_users.filter(id=user_id).first()
+            if user and attempt_delivery(partial(send_password_mail, user)):
+                User.objects.filter(
+                    id=user_id, password_mail_requested_at=user.password_mail_requested_at
+                ).update(password_mail_requested_at=None)
 
 
 @shared_task

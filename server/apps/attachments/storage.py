@@ -13,26 +13,54 @@ from apps.common.errors import UnavailableError
 
 logger = logging.getLogger(__name__)
 
+# Holds one empty marker, named by the file's key, until the file's transaction commits.
+PENDING_DIRECTORY = "pending"
+
+
+def get_upload_path(key: str) -> str:
+    return f"uploads/{key[:2]}/{key}"
+
+
+def get_marker_path(key: str) -> str:
+    return f"{PENDING_DIRECTORY}/{key}"
+
 
 def store_content(content: bytes) -> str:
-    """Write `content` and return its storage path."""
+    """Write `content` and return its storage path.
+
+    After a rollback or a crash the marker remains, and `purge_orphan_files` deletes the file.
+    """
     key = uuid4().hex
-    path = f"uploads/{key[:2]}/{key}"
+    path = get_upload_path(key)
     try:
-        return default_storage.save(path, ContentFile(content))
+        default_storage.save(get_marker_path(key), ContentFile(b""))
+        default_storage.save(path, ContentFile(content))
     except Exception as error:
         logger.exception("Storage write failed for path %s", path)
         with suppress(Exception):
             default_storage.delete(path)
+            default_storage.delete(get_marker_path(key))
         raise UnavailableError("We couldn't save this file. Try again shortly.") from error
+    delete_after_commit(get_marker_path(key))
+    return path
 
 
 def open_stored_file(path: str) -> IO[bytes]:
     try:
-        return default_storage.open(path)
+        file = default_storage.open(path)
+        # An S3 file is fetched on first access, which must fail before the response starts.
+        file.seek(0)
     except Exception as error:
         logger.exception("Storage read failed for path %s", path)
         raise UnavailableError("We couldn't open this file. Try again shortly.") from error
+    return file
+
+
+def list_pending_keys() -> list[str]:
+    try:
+        return default_storage.listdir(PENDING_DIRECTORY)[1]
+    except FileNotFoundError:
+        return []
 
 
 def delete_after_commit(path: str | None) -> None:

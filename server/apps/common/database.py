@@ -32,6 +32,13 @@ def owner_connection() -> Iterator[None]:
         wrapper.settings_dict["OPTIONS"] = options
 
 
+def try_transaction_lock(name: str) -> bool:
+    """Take the lock called `name` until the transaction ends. False means that it is held."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_try_advisory_xact_lock(hashtextextended(%s, 0))", [name])
+        return bool(cursor.fetchone()[0])
+
+
 def get_next_sequence_value(sequence_name: str) -> int:
     with connection.cursor() as cursor:
         cursor.execute("SELECT nextval(%s)", [sequence_name])

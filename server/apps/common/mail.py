@@ -1,7 +1,6 @@
 import logging
-from collections.abc import Iterator
-from contextlib import contextmanager
-from smtplib import SMTPRecipientsRefused
+from collections.abc import Callable
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 from typing import Any
 
 from django.core.mail import EmailMultiAlternatives
@@ -25,13 +24,18 @@ def send_template_mail(
     message.send()
 
 
-@contextmanager
-def suppress_recipient_refusal() -> Iterator[None]:
-    """Drop a mail whose address is refused with a 5xx code, so that it blocks no later mail."""
+def attempt_delivery(send_mail: Callable[[], None]) -> bool:
+    """Return False if SMTP deferred this mail with a 4xx code, so that it needs another attempt.
+
+    A refusal of one mail blocks no later mail. A failure of the SMTP server itself raises.
+    """
     try:
-        yield
+        send_mail()
     except SMTPRecipientsRefused as error:
         smtp_code = min(code for code, _ in error.recipients.values())
-        if smtp_code < 500:
-            raise
-        logger.warning("Mail dropped: SMTP refused the recipient with code %d", smtp_code)
+    except SMTPDataError as error:
+        smtp_code = error.smtp_code
+    else:
+        return True
+    logger.warning("SMTP refused a mail with code %d", smtp_code)
+    return smtp_code >= 500

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 from asgiref.sync import async_to_sync
 from celery import shared_task
@@ -6,8 +7,8 @@ from django.db.models import F, Q
 from django.utils import timezone
 
 from apps.accounts.sockets import send_frame_to_users
-from apps.common.database import system_scope
-from apps.common.mail import send_template_mail, suppress_recipient_refusal
+from apps.common.database import system_scope, try_transaction_lock
+from apps.common.mail import attempt_delivery, send_template_mail
 from apps.notifications.frames import NotificationFrameSerializer
 from apps.notifications.models import Notification
 
@@ -65,13 +66,15 @@ def mail_unacknowledged_notifications() -> None:
     with system_scope():
         user_ids = list(overdue.values_list("user_id", flat=True).distinct())
 
-    locked = overdue.select_related("user").select_for_update(skip_locked=True, of=["self"])
     for user_id in user_ids:
         with system_scope():
-            notifications = list(locked.filter(user_id=user_id).order_by("created_at"))
-            if notifications:
-                with suppress_recipient_refusal():
-                    send_notification_mail(notifications)
+            # Row locks would make an acknowledgement wait for the SMTP server.
+            if not try_transaction_lock(f"notification_mail:{user_id}"):
+                continue
+            notifications = list(
+                overdue.filter(user_id=user_id).select_related("user").order_by("created_at")
+            )
+            if notifications and attempt_delivery(partial(send_notification_mail, notifications)):
                 mailed_ids = [notification.id for notification in notifications]
                 Notification.objects.filter(id__in=mailed_ids).update(mailed_at=timezone.now())
 

@@ -2,6 +2,7 @@ from typing import Any
 
 import django_stubs_ext
 
+from apps.common.limits import MAX_MULTIPART_BODY_BYTES
 from config.settings.api import *  # noqa: F403
 from config.settings.environment import SERVER_DIRECTORY, env
 from config.settings.portal import *  # noqa: F403
@@ -84,6 +85,8 @@ STORAGES: dict[str, dict[str, Any]] = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
+# The app's uploads are inspected in memory, so a full temporary directory cannot fail them.
+FILE_UPLOAD_MAX_MEMORY_SIZE = MAX_MULTIPART_BODY_BYTES
 
 EMAIL_TIMEOUT = 10
 

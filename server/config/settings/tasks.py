@@ -1,5 +1,7 @@
 """Celery settings that do not depend on the broker's address."""
 
+from kombu import Queue
+
 from config.settings.backends import REDIS_TIMEOUTS
 
 # Each task works from database rows and a periodic task picks up what is left, so a request
@@ -11,6 +13,17 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 
+# Production runs one worker per queue, so that neither SMTP nor an import delays a push.
+# A worker without --queues consumes all three.
+CELERY_TASK_QUEUES = [Queue(name, routing_key=name) for name in ("push", "mail", "bulk")]
+CELERY_TASK_DEFAULT_QUEUE = "push"
+CELERY_TASK_ROUTES = {
+    "apps.accounts.tasks.send_password_mails": {"queue": "mail"},
+    "apps.notifications.tasks.mail_unacknowledged_notifications": {"queue": "mail"},
+    "apps.imports.tasks.*": {"queue": "bulk"},
+    "apps.*.tasks.purge_*": {"queue": "bulk"},
+}
+
 HOUR_SECONDS = 3600
 TASK_INTERVAL_SECONDS = {
     "apps.notifications.tasks.deliver_notifications": 5,
@@ -21,6 +34,7 @@ TASK_INTERVAL_SECONDS = {
     "apps.accounts.tasks.purge_expired_credentials": HOUR_SECONDS,
     "apps.notifications.tasks.purge_old_notifications": HOUR_SECONDS,
     "apps.attachments.tasks.purge_unused_attachments": HOUR_SECONDS,
+    "apps.attachments.tasks.purge_orphan_files": HOUR_SECONDS,
 }
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": seconds, "options": {"expires": seconds}}
