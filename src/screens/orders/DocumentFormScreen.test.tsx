@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { createErrorResponse, NO_RESPONSE } from '../../../test/support/apiStub';
+import { createErrorResponse } from '../../../test/support/apiStub';
 import { createManager } from '../../../test/support/factories';
 import { pressButton } from '../../../test/support/formActions';
 import {
@@ -87,24 +87,31 @@ test('shows why the server refused the file', async () => {
   expect(await screen.findByText('Unsupported type.')).toBeOnTheScreen();
 });
 
-test('offers Cancel during the upload', async () => {
-  await renderForm(NO_RESPONSE);
+test('keeps the file when the upload is cancelled', async () => {
+  let sendResponse = () => {};
+  await renderForm(new Promise<void>((resolve) => (sendResponse = resolve)));
   await enterCertificate();
-
   await pressButton('Add document');
 
-  expect(await screen.findByRole('button', { name: 'Cancel upload' })).toBeOnTheScreen();
+  await pressButton('Cancel upload');
+  sendResponse();
+
+  expect(await screen.findByRole('button', { name: 'Remove coa.pdf' })).toBeOnTheScreen();
 });
 
-test('renews the clientId for another file', async () => {
-  const { getSentValues } = await renderForm(createErrorResponse(503));
+test.each([
+  ['Certificate of analysis', 1],
+  ['Invoice', 2],
+])('a failed certificate that is resent as "%s" uses %i clientIds', async (kind, expectedCount) => {
+  const { api, getSentValues } = await renderForm(createErrorResponse(503));
   await enterCertificate();
   await pressButton('Add document');
-  await pressButton('Remove coa.pdf');
-  await chooseFile();
+  await screen.findByText('Retry');
+  await selectOption(kind);
+  api.setRoutes({ [ROUTE]: createShippingDocument() });
 
   await pressButton('Add document');
 
-  await screen.findByRole('button', { name: 'Remove coa.pdf' });
-  expect(new Set(getSentValues('clientId')).size).toBe(2);
+  await screen.findByText('Document added');
+  expect(new Set(getSentValues('clientId')).size).toBe(expectedCount);
 });

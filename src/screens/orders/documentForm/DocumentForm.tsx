@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -14,7 +15,6 @@ import { setServerErrors } from '../../../containers/setServerErrors';
 import { useDiscardGuard } from '../../../containers/useDiscardGuard';
 import { useIsOnline } from '../../../hooks/connectivity';
 import { useDocumentUpload } from '../../../hooks/documentUpload';
-import { useClientId } from '../../../hooks/useClientId';
 import { t } from '../../../i18n';
 import type { OrderDetail } from '../../../types/orders';
 import { showSuccessToast } from '../../../utils/toast';
@@ -29,12 +29,18 @@ export function DocumentForm({ order }: { order: OrderDetail }): ReactElement {
   const form = useForm({ resolver: zodResolver(documentSchema), defaultValues: EMPTY_DOCUMENT });
   const { isDirty, errors } = form.formState;
   const { disableGuard } = useDiscardGuard(isDirty);
-  const { clientId, renewClientId } = useClientId();
+
+  // An interrupted upload may be stored. Its `clientId` with other values would return the old ones.
+  function getClientId(values: DocumentValues): string {
+    const { clientId, ...previousValues } = upload.variables ?? {};
+    const isRetry = JSON.stringify(previousValues) === JSON.stringify(values);
+    return clientId && isRetry ? clientId : randomUUID();
+  }
 
   function addDocument(values: DocumentValues): void {
     Keyboard.dismiss();
     upload.submit(
-      { ...values, clientId },
+      { ...values, clientId: getClientId(values) },
       {
         onSuccess() {
           disableGuard();
@@ -57,11 +63,6 @@ export function DocumentForm({ order }: { order: OrderDetail }): ReactElement {
               {...field}
               progress={upload.progress}
               onCancelUpload={upload.cancel}
-              onChange={(file) => {
-                // An interrupted upload may be stored, and its `clientId` would return that file.
-                renewClientId();
-                field.onChange(file);
-              }}
             />
           )}
         />
