@@ -114,10 +114,6 @@ def load_attachments(message_rows: Iterable[MessageRow]) -> list[MessageRow]:
     ]
 
 
-def load_messages(messages: QuerySet[Message]) -> list[MessageRow]:
-    return load_attachments(select_message_rows(messages))
-
-
 def build_preview(body: str) -> str:
     """Return the start of `body` on one line, for lists and notifications."""
     return Truncator(" ".join(body.split())).chars(MAX_PREVIEW_LENGTH)[:MAX_PREVIEW_LENGTH]
