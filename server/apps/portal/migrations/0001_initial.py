@@ -11,7 +11,6 @@ class Migration(migrations.Migration):
     dependencies = [("orders", "0001_initial")]
 
     operations = [
-        create_index("portal_order_search", "orders_order USING gin (search_text gin_trgm_ops)"),
         create_index("portal_order_status", "orders_order (status, order_date, created_at, id)"),
         create_index("portal_shipment_line_lot", "orders_shipmentline (upper(lot_number))"),
         create_index("portal_document_lot", "orders_shippingdocument (upper(lot_number))"),
