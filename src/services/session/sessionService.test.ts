@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 
 import { createMemoryAdapters } from '../../../test/adapters';
-import { NO_RESPONSE } from '../../../test/support/apiStub';
+import { NETWORK_ERROR, NO_RESPONSE } from '../../../test/support/apiStub';
 import { createCustomer, createTokens } from '../../../test/support/factories';
 import { createTestServices } from '../../../test/support/testServices';
+import { flushPromises } from '../../../test/support/waitUntil';
 import { useSessionStore } from '../../stores/session';
 import { createPersistedUserStore } from '../../stores/userStore';
 import type { Me } from '../../types/api';
@@ -78,6 +80,21 @@ test('revokes the refresh token on sign-out', async () => {
   await services.session.signOut();
 
   expect(api.getRequests('POST /auth/logout')[0]?.body).toEqual({ refresh: 'initial-refresh' });
+});
+
+test('repeats the revocation of an offline sign-out on reconnection', async () => {
+  const { services, api } = await createTestServices({
+    routes: { 'POST /auth/logout': NETWORK_ERROR },
+  });
+  onlineManager.setOnline(false);
+  await services.session.signOut();
+  await flushPromises();
+  api.setRoutes({ 'POST /auth/logout': null });
+
+  onlineManager.setOnline(true);
+  await flushPromises();
+
+  expect(api.getRequests('POST /auth/logout')[1]?.body).toEqual({ refresh: 'initial-refresh' });
 });
 
 test('keeps the data when the same user signs in after expiry', async () => {

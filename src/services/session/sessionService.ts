@@ -2,11 +2,12 @@ import type { Adapters } from '../../adapters';
 import { isSignedIn, useSessionStore } from '../../stores/session';
 import { restoreUserStores } from '../../stores/userStore';
 import type { Me } from '../../types/api';
-import { logIn, logOut, type Credentials } from '../api/auth';
+import { logIn, type Credentials } from '../api/auth';
 import type { ApiClient } from '../api/client';
 import { fetchTokenOwner } from '../api/me';
 import { createErrorReporter } from '../errorReporter';
 import type { QueryPersistence } from '../query/queryPersistence';
+import { revokeSignIn } from './revokeSignIn';
 import type { TokenManager } from './tokenManager';
 import { loadUser, saveUser } from './userStorage';
 import { wipeUserData } from './wipeUserData';
@@ -85,8 +86,7 @@ export function createSessionService({
     async signOut() {
       const refreshToken = tokenManager.getRefreshToken();
       if (refreshToken) {
-        // Revoking the sign-in also deletes its push registration on the server.
-        logOut(api, refreshToken).catch(reportError);
+        revokeSignIn(api, refreshToken).catch(reportError);
       }
       await removeSignIn();
     },
