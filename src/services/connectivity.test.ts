@@ -1,5 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 
 import { createErrorResponse, NETWORK_ERROR } from '../../test/support/apiStub';
 import { createTestServices } from '../../test/support/testServices';
@@ -16,6 +17,7 @@ async function failRequest(failure: object, healthResponse: object | null) {
 beforeEach(async () => {
   context = await createTestServices();
   jest.useFakeTimers();
+  AppState.currentState = 'active';
   stopMonitor = context.services.connectivity.start();
 });
 
@@ -30,6 +32,15 @@ test('goes offline when the device loses its link', () => {
   listener({ isConnected: false } as NetInfoState);
 
   expect(onlineManager.isOnline()).toBe(false);
+});
+
+test('starts unfocused after a background launch', () => {
+  stopMonitor();
+  AppState.currentState = 'background';
+
+  stopMonitor = context.services.connectivity.start();
+
+  expect(focusManager.isFocused()).toBe(false);
 });
 
 test('goes offline when a request and the health probe both fail', async () => {

@@ -52,6 +52,8 @@ export function createConnectivityMonitor(probeServer: () => Promise<void>): Con
         checkServer();
       }
     });
+    // iOS mounts the app for a background task too, where a toast would be acknowledged unseen.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
       checkRecovery();
