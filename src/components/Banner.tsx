@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, tones, type Tone } from '../constants/theme';
+import { spacing, tones, type Tone } from '../constants/theme';
 import type { IconName, LabeledAction } from '../types/ui';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -17,7 +17,11 @@ interface BannerProps {
 /** A full-width notice below the header. */
 export function Banner({ icon, message, tone = 'orange', action }: BannerProps): ReactElement {
   return (
-    <View role="status" style={[styles.banner, { backgroundColor: tones[tone].background }]}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: tones[tone].background }]}
+    >
       <Icon name={icon} size={16} tone={tone} />
       <Text variant="captionStrong" tone={tone} style={styles.message}>
         {message}
@@ -33,7 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: sizes.gutter,
+    paddingHorizontal: spacing.sm,
   },
   message: { flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -12,7 +12,7 @@ import { hasErrorStatus } from '../services/api/apiError';
 import { getErrorMessage } from '../services/api/errorMessage';
 import type { LabeledAction } from '../types/ui';
 import { formatTimestamp } from '../utils/dates';
-import { joinDetails } from '../utils/format';
+import { joinDetails, preventLineBreaks } from '../utils/format';
 import { showOfflineToast } from '../utils/toast';
 
 /** The part of a query result, plain or infinite, that determines what a screen shows. */
@@ -41,7 +41,8 @@ export function QueryBanner({ query }: { query: QueryState<unknown> }): ReactEle
   const status = t(isOnline ? 'common.errors.refreshFailed' : 'common.offline.title');
   // `dataUpdatedAt` is 0 for initial data of unknown age.
   const dataAge =
-    query.dataUpdatedAt > 0 && t('common.dataAge', { time: formatTimestamp(query.dataUpdatedAt) });
+    query.dataUpdatedAt > 0 &&
+    t('common.dataAge', { time: preventLineBreaks(formatTimestamp(query.dataUpdatedAt)) });
   return (
     <Banner
       icon={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}

@@ -42,3 +42,8 @@ export function getInitials(name: string): string {
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Replaces each space with a no-break space, so that `text` wraps as one word. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/\s/g, '\u00A0');
+}
