@@ -1,5 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -9,8 +11,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Clears the tab bar and the bottom action bar. */
+/** Clears the tab bar, the action bar and the composer. */
 const BOTTOM_OFFSET = 80;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ToastView({ props: content, hide }: ToastConfigParams<ToastContent>): ReactElement {
   const { message, detail, icon, action, onPress } = content;
@@ -61,6 +64,9 @@ const toastConfig: ToastConfig = {
 /** Mounted at the root and inside each native modal, which would cover the root's toast. */
 export function ToastHost({ isInModal = false }: { isInModal?: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  // The library's own keyboard avoidance is limited to iOS.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 
   useEffect(() => (isInModal ? restoreToast : undefined), [isInModal]);
 
@@ -69,7 +75,9 @@ export function ToastHost({ isInModal = false }: { isInModal?: boolean }): React
       config={toastConfig}
       position={isInModal ? 'top' : 'bottom'}
       topOffset={insets.top + spacing.sm}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
     />
   );
 }
