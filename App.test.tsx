@@ -7,7 +7,6 @@ import { createNotification } from './test/support/factories';
 import { createTestServices } from './test/support/testServices';
 
 jest.useFakeTimers();
-jest.mock('expo-linking', () => ({ getLinkingURL: () => null }));
 
 const notification = createNotification();
 const ORDER_ROUTE = { name: 'OrderDetail', params: { orderId: notification.resourceId } };

@@ -1,75 +1,52 @@
-import { useEffect, useId, type ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../constants/theme';
-import { t } from '../i18n';
-import { closeDialog, registerDialogHost, useDialogStore } from '../utils/dialog';
-import { Button } from './Button';
-import { Text } from './Text';
+import {
+  closeDialog,
+  registerDialogHost,
+  useDialogStore,
+  type DialogOptions,
+} from '../utils/dialog';
+import { Dialog } from './Dialog';
+import { ModalWindow } from './ModalWindow';
 
-/** Mounted at the root and inside each sheet: iOS presents a modal only from the topmost one. */
-export function DialogHost(): ReactElement | null {
+/** Registers a host, and returns the open dialog while that host is the topmost one. */
+function useHostedDialog(): DialogOptions | null {
   const hostId = useId();
-  const request = useDialogStore((state) =>
-    state.hostIds.at(-1) === hostId ? state.request : null,
-  );
-
   useEffect(() => registerDialogHost(hostId), [hostId]);
+  return useDialogStore((state) => (state.hostIds.at(-1) === hostId ? state.request : null));
+}
 
-  if (!request) return null;
-  const { title, message, confirmLabel, cancelLabel = t('common.actions.cancel') } = request;
-
+export function DialogHost(): ReactElement | null {
+  const dialog = useHostedDialog();
+  if (!dialog) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => closeDialog(false)}
-    >
-      <View style={styles.scrim}>
-        <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="header" align="center">
-            {title}
-          </Text>
-          {!!message && (
-            <Text color="textSecondary" align="center">
-              {message}
-            </Text>
-          )}
-          <View style={styles.buttons}>
-            <Button
-              label={confirmLabel}
-              variant={request.isDestructive ? 'danger' : 'primary'}
-              onPress={() => closeDialog(true)}
-            />
-            {cancelLabel !== null && (
-              <Button label={cancelLabel} variant="secondary" onPress={() => closeDialog(false)} />
-            )}
-          </View>
-        </ScrollView>
+    <ModalWindow accessibilityLabel={dialog.title} onRequestClose={() => closeDialog(false)}>
+      <Dialog {...dialog} />
+    </ModalWindow>
+  );
+}
+
+/**
+ * Draws dialogs over the content of an open modal. A second native modal would be unsafe: iOS
+ * ignores the dismissal of a modal whose child modal is still closing.
+ */
+export function InlineDialogHost({ children }: { children: ReactNode }): ReactElement {
+  const dialog = useHostedDialog();
+  return (
+    <>
+      <View aria-hidden={dialog !== null} collapsable={false} style={styles.content}>
+        {children}
       </View>
-    </Modal>
+      {dialog && (
+        <View role="dialog" aria-modal aria-label={dialog.title} style={StyleSheet.absoluteFill}>
+          <Dialog {...dialog} />
+        </View>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: spacing.xl,
-    backgroundColor: colors.scrim,
-  },
-  dialog: {
-    flexGrow: 0,
-    width: '100%',
-    maxWidth: 340,
-    maxHeight: '85%',
-    borderRadius: radii.dialog,
-    backgroundColor: colors.surface,
-  },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  buttons: { gap: spacing.sm, marginTop: spacing.md },
+  content: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing } from '../constants/theme';
-import { t } from '../i18n';
+import { sizes, spacing } from '../constants/theme';
 import { Skeleton, type SkeletonVariant } from './Skeleton';
+import { Spinner } from './Spinner';
 
 const LOADING_DELAY_MS = 400;
 
@@ -20,12 +20,7 @@ export function LoadingState({ skeleton }: { skeleton?: SkeletonVariant }): Reac
     <View style={styles.container}>
       {isDelayElapsed && (
         <>
-          <ActivityIndicator
-            accessible
-            role="progressbar"
-            aria-label={t('common.loading')}
-            color={colors.accent}
-          />
+          <Spinner />
           {skeleton && <Skeleton variant={skeleton} />}
         </>
       )}

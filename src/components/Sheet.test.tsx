@@ -1,9 +1,10 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { showConfirmDialog } from '../utils/dialog';
+import { closeDialog, showConfirmDialog } from '../utils/dialog';
 import { showSuccessToast } from '../utils/toast';
 import { DialogHost } from './DialogHost';
+import { ScreenVisibilityContext } from './ModalWindow';
 import { Sheet } from './Sheet';
 import { ToastHost } from './ToastHost';
 
@@ -21,7 +22,10 @@ function Subject({ isOpen, onClose = () => {} }: { isOpen: boolean; onClose?: ()
   );
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  closeDialog(false);
+});
 afterEach(() => jest.useRealTimers());
 
 test('Android back calls onClose', () => {
@@ -40,6 +44,27 @@ test('a dialog renders inside the open sheet', () => {
   act(() => void showConfirmDialog({ title: 'Cancel order?', confirmLabel: 'Yes' }));
 
   expect(within(sheet).getByText('Cancel order?')).toBeOnTheScreen();
+});
+
+test('Android back closes only the dialog above the sheet', () => {
+  const onClose = jest.fn();
+  render(<Subject isOpen onClose={onClose} />);
+  act(() => void showConfirmDialog({ title: 'Cancel order?', confirmLabel: 'Yes' }));
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(screen.queryByText('Cancel order?')).toBeNull();
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('the sheet of a hidden screen is not shown', () => {
+  render(
+    <ScreenVisibilityContext value={false}>
+      <Subject isOpen />
+    </ScreenVisibilityContext>,
+  );
+
+  expect(screen.queryByText('Change status')).toBeNull();
 });
 
 test('a toast stays visible after the sheet unmounts', () => {

@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme';
 import { t } from '../i18n';
 import type { LabeledAction } from '../types/ui';
+import { closeDialog, isDialogOpen } from '../utils/dialog';
 import { Button } from './Button';
-import { DialogHost } from './DialogHost';
+import { InlineDialogHost } from './DialogHost';
+import { ModalWindow } from './ModalWindow';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
@@ -53,33 +55,30 @@ export function Sheet({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      visible={isVisible}
-      aria-label={title}
-      onRequestClose={() => onClose()}
+    <ModalWindow
+      isVisible={isVisible}
+      accessibilityLabel={title}
+      onRequestClose={() => (isDialogOpen() ? closeDialog(false) : onClose())}
     >
-      <SheetPanel header={header} isFullHeight={layout === 'list'} onClose={onClose}>
-        {layout === 'list' ? (
-          children
-        ) : (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={layout === 'form' && styles.form}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
-      </SheetPanel>
-      <DialogHost />
+      <InlineDialogHost>
+        <SheetPanel header={header} isFullHeight={layout === 'list'} onClose={onClose}>
+          {layout === 'list' ? (
+            children
+          ) : (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={layout === 'form' && styles.form}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {!!footer && <View style={styles.footer}>{footer}</View>}
+        </SheetPanel>
+      </InlineDialogHost>
       <ToastHost isInModal />
       <UnmountListener onUnmount={onClosed} />
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -1,12 +1,13 @@
 import type { ReactElement, Ref } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../components/Button';
 import { GroupItem } from '../components/Card';
 import { EmptyState, type EmptyStateProps } from '../components/EmptyState';
 import { SectionLabel } from '../components/Section';
-import { colors, sizes, spacing } from '../constants/theme';
+import { Spinner } from '../components/Spinner';
+import { sizes, spacing } from '../constants/theme';
 import { t } from '../i18n';
 import { QueryView, type QueryState } from './QueryView';
 import { useRefreshControl } from './useRefreshControl';
@@ -36,15 +37,7 @@ interface QueryListProps<Item> {
 }
 
 function PagingFooter({ query }: { query: ListQuery<unknown> }): ReactElement | null {
-  if (query.isFetchingNextPage) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.accent}
-        style={styles.spinner}
-      />
-    );
-  }
+  if (query.isFetchingNextPage) return <Spinner style={styles.spinner} />;
   if (!query.isFetchNextPageError) return null;
   return (
     <Button

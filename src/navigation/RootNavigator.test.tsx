@@ -1,6 +1,7 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
 import { createCustomer, createManager } from '../../test/support/factories';
+import { emitLink } from '../../test/support/linkingMock';
 import { createTestServices } from '../../test/support/testServices';
 import { ServicesProvider } from '../context/ServicesContext';
 import { useSessionStore, type SessionState } from '../stores/session';
@@ -8,9 +9,8 @@ import type { Me } from '../types/api';
 import { navigationRef, notificationRouter } from './notificationRouter';
 import { RootNavigator } from './RootNavigator';
 
-jest.mock('expo-linking', () => ({ getLinkingURL: () => null }));
-
 const ORDER_TARGET = { resource: 'order', resourceId: 'order-1' } as const;
+const ORDER_LINK = 'millrace://orders/order-1';
 
 async function renderNavigator(user: Me | null = createCustomer()) {
   const { services } = await createTestServices({ user });
@@ -72,6 +72,48 @@ test('opens a notification target that arrived before the navigator was ready', 
     name: 'OrderDetail',
     params: { orderId: 'order-1' },
   });
+});
+
+test('opens a notification target that arrived while the session was expired', async () => {
+  await renderNavigator();
+  await setSession({ status: 'expired', user: createCustomer() });
+  notificationRouter.openTarget(ORDER_TARGET);
+
+  await setSession({ status: 'signedIn', user: createCustomer() });
+
+  expect(getRouteName()).toBe('OrderDetail');
+});
+
+test('opens the launch link once, above the tabs', async () => {
+  emitLink(ORDER_LINK);
+
+  await renderNavigator();
+
+  const routeNames = navigationRef.getRootState()?.routes.map(({ name }) => name);
+  expect(routeNames).toEqual(['Tabs', 'OrderDetail']);
+});
+
+test.each<SessionState>([
+  { status: 'signedOut', user: null },
+  { status: 'expired', user: createCustomer() },
+])('follows a link that arrived while $status after the next sign-in', async (state) => {
+  await renderNavigator();
+  await setSession(state);
+  emitLink(ORDER_LINK);
+
+  await setSession({ status: 'signedIn', user: createCustomer() });
+
+  expect(getRouteName()).toBe('OrderDetail');
+});
+
+test("does not follow the previous user's link", async () => {
+  await renderNavigator();
+  await act(async () => emitLink(ORDER_LINK));
+  await setSession({ status: 'signedOut', user: null });
+
+  await setSession({ status: 'signedIn', user: createCustomer({ id: 'customer-2' }) });
+
+  expect(getRouteName()).toBe('Dashboard');
 });
 
 test.each([

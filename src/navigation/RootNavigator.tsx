@@ -1,6 +1,7 @@
 import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { Activity, useEffect, useState, type ReactElement } from 'react';
 
+import { ScreenVisibilityContext } from '../components/ModalWindow';
 import { useSession } from '../hooks/session';
 import { AdministratorScreen } from '../screens/auth/AdministratorScreen';
 import { closeDialog } from '../utils/dialog';
@@ -14,11 +15,17 @@ const HOME_STATE: InitialState = { routes: [{ name: 'Tabs' }] };
 
 export function RootNavigator(): ReactElement {
   const { status, user } = useSession();
-  // The launch link applies to the first sign-in only; a later one starts on the first tab.
+  const isSignedIn = status === 'signedIn';
+  // The launch URL is the initial state of the first sign-in only; a later one starts on the tabs.
   const [isLaunchLinkHandled, setIsLaunchLinkHandled] = useState(false);
 
   // A dialog belongs to the screen that opened it, which a change of session hides or removes.
   useEffect(() => closeDialog(false), [status]);
+
+  // `onReady` does not run again when the same user returns after session expiry.
+  useEffect(() => {
+    if (isSignedIn) openPendingTarget();
+  }, [isSignedIn]);
 
   function handleReady(): void {
     setIsLaunchLinkHandled(true);
@@ -32,7 +39,7 @@ export function RootNavigator(): ReactElement {
         // so the same user returns to them. The key discards them for any other identity.
         <Activity
           key={[user.id, user.role, user.company?.id].join()}
-          mode={status === 'signedIn' ? 'visible' : 'hidden'}
+          mode={isSignedIn ? 'visible' : 'hidden'}
         >
           {user.role === 'admin' ? (
             <AdministratorScreen />
@@ -45,7 +52,9 @@ export function RootNavigator(): ReactElement {
               documentTitle={{ enabled: false }}
               onReady={handleReady}
             >
-              <RootStack role={user.role} />
+              <ScreenVisibilityContext value={isSignedIn}>
+                <RootStack role={user.role} />
+              </ScreenVisibilityContext>
             </NavigationContainer>
           )}
         </Activity>

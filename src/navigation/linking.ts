@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
 import type { Me } from '../types/api';
 import type { RootStackParamList } from '../types/navigation';
@@ -49,11 +49,26 @@ const MANAGER_PATHS: LinkingConfig['screens'] = {
   MeetingForm: 'meetings/edit',
 };
 
+/**
+ * expo-linking retains the latest link until it is cleared, so one that arrived on the sign-in
+ * screen is followed when the signed-in navigator subscribes.
+ */
+function subscribeToLinks(listener: (url: string) => void): () => void {
+  function followLink(url: string | null): void {
+    clearInitialURL();
+    if (url) listener(url);
+  }
+
+  followLink(getLinkingURL());
+  const subscription = addEventListener('url', ({ url }) => followLink(url));
+  return () => subscription.remove();
+}
+
 export function getLinkingOptions(role: Me['role']): LinkingOptions<RootStackParamList> {
   return {
     prefixes: ['millrace://'],
-    // Unlike React Native's launch URL, this includes a link that arrived on the sign-in screen.
     getInitialURL: getLinkingURL,
+    subscribe: subscribeToLinks,
     config: {
       // Puts the tabs below a linked screen, so that it has a way back.
       initialRouteName: 'Tabs',

@@ -17,6 +17,10 @@ interface DialogState {
 
 export const useDialogStore = create<DialogState>(() => ({ request: null, hostIds: [] }));
 
+export function isDialogOpen(): boolean {
+  return useDialogStore.getState().request !== null;
+}
+
 export function closeDialog(isConfirmed: boolean): void {
   useDialogStore.getState().request?.resolve(isConfirmed);
   useDialogStore.setState({ request: null });

@@ -24,9 +24,9 @@ import type { Coordinates, Size } from '../../types/geo';
 import { getRouteCamera } from '../getRouteCamera';
 import type { TrackingMapProps } from '../trackingMap';
 
-// The SDK has no failure event: a rejected key or a missing network only leaves the tiles blank.
 // Keeps Google's logo, which must stay visible, above the card that overlaps the map.
 const MAP_PADDING = { top: 0, right: 0, bottom: radii.sheet, left: 0 };
+// The SDK has no failure event: a rejected key or a missing network only leaves the tiles blank.
 const LOAD_TIMEOUT_MS = 15_000;
 
 function convertToLatLng({ lat, lng }: Coordinates): LatLng {

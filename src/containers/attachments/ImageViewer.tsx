@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
+import { ModalWindow } from '../../components/ModalWindow';
 import { Text } from '../../components/Text';
 import { ToastHost } from '../../components/ToastHost';
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -29,13 +30,7 @@ export function ImageViewer({ attachment, thumbnailUri, onClose }: ImageViewerPr
   const opener = useAttachmentOpener(attachment);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={name}
-      onRequestClose={() => onClose()}
-    >
+    <ModalWindow accessibilityLabel={name} onRequestClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView
         style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
@@ -75,7 +70,7 @@ export function ImageViewer({ attachment, thumbnailUri, onClose }: ImageViewerPr
         </ZoomableView>
       </GestureHandlerRootView>
       <ToastHost isInModal />
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -4,7 +4,8 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
 export function findChromium() {
-  const executablePath = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath = searchPath
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => fs.existsSync(candidate));
