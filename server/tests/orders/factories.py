@@ -102,7 +102,7 @@ class PositionFactory(DjangoModelFactory):
     at = factory.LazyFunction(timezone.now)
 
 
-class ShippingDocumentFactory(DjangoModelFactory):
+class ShippingDocumentFactory(SummarizedFactory):
     class Meta:
         model = ShippingDocument
 

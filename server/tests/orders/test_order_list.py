@@ -9,6 +9,7 @@ from tests.orders.factories import (
     OrderLineFactory,
     ShipmentFactory,
     ShipmentLineFactory,
+    ShippingDocumentFactory,
 )
 
 
@@ -126,3 +127,9 @@ def test_list_query_count_is_constant(customer_api, company, order_count, query,
     OrderLineFactory.create_batch(order_count, order__company=company)
 
     assert customer_api.get("/orders", {"q": query}).query_count == expected
+
+
+def test_search_matches_the_lot_of_a_certificate(customer_api, company):
+    ShippingDocumentFactory(order__company=company, order__number="SO-777", lot_number="L2612-04")
+
+    assert list_numbers(customer_api.get("/orders", {"q": "l2612"})) == ["SO-777"]

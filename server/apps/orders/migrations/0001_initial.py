@@ -65,6 +65,7 @@ class Migration(migrations.Migration):
                 ),
                 ("line_count", models.PositiveIntegerField(default=0, editable=False)),
                 ("next_shipment_eta", models.DateField(editable=False, null=True)),
+                ("has_lot", models.BooleanField(default=False, editable=False)),
                 ("search_text", models.TextField(default="", editable=False)),
                 (
                     "company",

@@ -53,6 +53,7 @@ class Order(UuidModel):
     first_product_name = models.CharField(max_length=200, default="", editable=False)
     line_count = models.PositiveIntegerField(default=0, editable=False)
     next_shipment_eta = models.DateField(null=True, editable=False)
+    has_lot = models.BooleanField(default=False, editable=False)
     search_text = models.TextField(default="", editable=False)
 
     class Meta:

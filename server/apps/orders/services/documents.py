@@ -9,6 +9,7 @@ from apps.attachments.uploads import inspect_upload
 from apps.common.errors import InvalidFieldError
 from apps.orders.models import DocumentKind, Order, OrderEventKind, ShippingDocument
 from apps.orders.services.history import lock_order, record_event
+from apps.orders.services.summaries import refresh_order_summaries
 
 
 @transaction.atomic
@@ -38,6 +39,7 @@ def add_document(
         client_id=client_id,
         **upload.to_model_fields(),
     )
+    refresh_order_summaries(order_ids=[order.id])
     record_event(order, OrderEventKind.DOCUMENT_ADDED, actor=actor, document=document)
     return document, True
 
@@ -52,4 +54,5 @@ def withdraw_document(*, document: ShippingDocument, actor: User | None = None) 
         return
     document.withdrawn_at = timezone.now()
     document.save(update_fields=["withdrawn_at"])
+    refresh_order_summaries(order_ids=[order.id])
     record_event(order, OrderEventKind.DOCUMENT_WITHDRAWN, actor=actor, document=document)

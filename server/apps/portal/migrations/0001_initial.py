@@ -12,6 +12,7 @@ class Migration(migrations.Migration):
 
     operations = [
         create_index("portal_order_status", "orders_order (status, order_date, created_at, id)"),
+        create_index("portal_order_without_lot", "orders_order (status) WHERE NOT has_lot"),
         create_index("portal_shipment_line_lot", "orders_shipmentline (upper(lot_number))"),
         create_index("portal_document_lot", "orders_shippingdocument (upper(lot_number))"),
     ]

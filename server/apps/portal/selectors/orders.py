@@ -1,4 +1,4 @@
-from django.db.models import Exists, OuterRef, Q
+from django.db.models import Q
 from django.utils import timezone
 
 from apps.orders.models import OPEN_STATUSES, OrderStatus, ShipmentLine, ShippingDocument
@@ -9,11 +9,7 @@ CURRENT_SHIPMENT_LINES = ShipmentLine.objects.filter(shipment__voided_at=None)
 CURRENT_DOCUMENTS = ShippingDocument.objects.filter(withdrawn_at=None)
 
 IS_UNCONFIRMED = Q(status=OrderStatus.RECEIVED)
-IS_SHIPPED_WITHOUT_LOT = Q(
-    ~Exists(CURRENT_SHIPMENT_LINES.filter(shipment__order=OuterRef("id")).exclude(lot_number="")),
-    ~Exists(CURRENT_DOCUMENTS.filter(order=OuterRef("id")).exclude(lot_number="")),
-    status__in=SHIPPED_STATUSES,
-)
+IS_SHIPPED_WITHOUT_LOT = Q(status__in=SHIPPED_STATUSES, has_lot=False)
 
 
 def build_delayed_condition() -> Q:
