@@ -8,10 +8,17 @@ from config.settings.backends import REDIS_TIMEOUTS
 # never waits for an unavailable broker and no task needs its result.
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
-CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_TIMEOUTS, "max_retries": 0}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    **REDIS_TIMEOUTS,
+    "max_retries": 0,
+    # An emulated ack that times out never frees its prefetch slot, which stops the worker for good.
+    "ack_emulation": False,
+}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# Celery would otherwise close the connection pool around every task. See config/celery.py.
+CELERY_DB_REUSE_MAX = 1000
 
 # Production runs one worker per queue, so that neither SMTP nor an import delays a push.
 # A worker without --queues consumes all three.
