@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, fonts, spacing } from '../constants/theme';
+import { colors, fonts, MAX_FONT_SCALE, spacing } from '../constants/theme';
 
 export interface BareTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -13,6 +13,7 @@ export function BareTextInput({ style, ...inputProps }: BareTextInputProps): Rea
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[styles.input, style]}
     />

@@ -40,15 +40,20 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const isGrey = isDisabled || isDimmed;
-  const color = isGrey ? 'textSecondary' : FOREGROUND_COLORS[variant];
+  const looksDisabled = isDisabled || isDimmed;
+  const color = looksDisabled ? 'textSecondary' : FOREGROUND_COLORS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => void onPress()}
-      style={[styles.button, styles[variant], isGrey && variant !== 'text' && styles.grey, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        looksDisabled && variant !== 'text' && styles.disabled,
+        style,
+      ]}
     >
       <View style={[styles.content, isBusy && styles.hidden]}>
         {icon && <Icon name={icon} size={18} color={color} />}
@@ -87,8 +92,8 @@ const styles = StyleSheet.create({
   secondary: outline,
   danger: { backgroundColor: colors.danger },
   dangerSecondary: outline,
-  text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
-  grey: { backgroundColor: colors.track, borderColor: colors.track },
+  text: { minHeight: sizes.touchTarget },
+  disabled: { backgroundColor: colors.track, borderColor: colors.track },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   },
   compact: { gap: spacing.sm },
   texts: { maxWidth: 300, gap: spacing.xs },
-  button: { minWidth: 200 },
+  button: { minWidth: 200, paddingHorizontal: spacing.lg },
 });

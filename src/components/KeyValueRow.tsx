@@ -3,14 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 export function KeyValueRow({ label, value }: { label: string; value: string }): ReactElement {
+  const isStacked = useHasLargeText();
   return (
-    <View accessible style={styles.row}>
-      <Text color="textSecondary" style={styles.label}>
+    <View accessible style={[styles.container, !isStacked && styles.row]}>
+      <Text color="textSecondary" style={!isStacked && styles.label}>
         {label}
       </Text>
-      <Text variant="bodyStrong" align="right" style={styles.value}>
+      <Text variant="bodyStrong" style={!isStacked && styles.value}>
         {value}
       </Text>
     </View>
@@ -18,7 +20,8 @@ export function KeyValueRow({ label, value }: { label: string; value: string }):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.lg, padding: sizes.rowPadding },
+  container: { padding: sizes.rowPadding },
+  row: { flexDirection: 'row', gap: spacing.lg },
   label: { maxWidth: '55%' },
-  value: { flex: 1 },
+  value: { flex: 1, textAlign: 'right' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../constants/theme';
+import { colors, COMPACT_MAX_FONT_SCALE, radii, sizes, spacing } from '../constants/theme';
 import { t } from '../i18n';
 import { BareTextInput } from './BareTextInput';
 import { Icon } from './Icon';
@@ -30,6 +30,7 @@ export function SearchField({ right, ...inputProps }: SearchFieldProps): ReactEl
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           maxLength={MAX_QUERY_LENGTH}
           style={styles.input}
         />

@@ -5,6 +5,7 @@ import { sizes, spacing, tones, type Tone } from '../constants/theme';
 import { Pill, type PillProps } from './Pill';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 interface StripedRowProps {
   title: string;
@@ -31,18 +32,19 @@ export function StripedRow({
   highlightTone,
   onPress,
 }: StripedRowProps): ReactElement {
+  const isStacked = useHasLargeText();
   return (
     <Touchable feedback="highlight" onPress={() => void onPress()} style={styles.row}>
       <View style={[styles.stripe, { backgroundColor: tones[stripeTone].foreground }]} />
       <View style={styles.content}>
-        <View style={styles.line}>
-          <Text variant="row" numberOfLines={2} style={styles.title}>
+        <View style={isStacked ? styles.stack : styles.line}>
+          <Text variant="row" numberOfLines={isStacked ? 4 : 2} style={!isStacked && styles.title}>
             {title}
           </Text>
           <Pill {...pill} />
         </View>
         {!!summary && (
-          <Text numberOfLines={1} style={styles.summary}>
+          <Text numberOfLines={isStacked ? 2 : 1} style={styles.summary}>
             {summary}
           </Text>
         )}
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  stack: { gap: spacing.xs },
   footer: { flexWrap: 'wrap', justifyContent: 'space-between' },
   title: { flex: 1 },
   summary: { fontSize: 14 },

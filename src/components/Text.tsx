@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, tones, typography, type ColorName, type Tone } from '../constants/theme';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  tones,
+  typography,
+  type ColorName,
+  type Tone,
+} from '../constants/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -23,6 +30,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

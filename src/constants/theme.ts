@@ -91,5 +91,8 @@ export const typography = {
   tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14 },
 } as const;
 
+/** iOS scales text up to 357%, at which a single word is wider than the screen. */
+export const MAX_FONT_SCALE = 2;
+
 /** Limit for text inside fixed-size elements such as the header, the tab bar and badges. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

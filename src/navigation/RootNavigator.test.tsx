@@ -1,7 +1,7 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
 import { createCustomer, createManager } from '../../test/support/factories';
-import { emitLink } from '../../test/support/linkingMock';
+import { emitLink } from '../../test/support/mockLinking';
 import { createTestServices } from '../../test/support/testServices';
 import { ServicesProvider } from '../context/ServicesContext';
 import { useSessionStore, type SessionState } from '../stores/session';

@@ -105,8 +105,3 @@ export function formatRelativeTime(value: DateInput): string {
   if (ageMinutes < 1) return t('common.dates.justNow');
   return ageMinutes < 24 * 60 ? dayjs(value).fromNow() : formatRelativeDay(value);
 }
-
-/** The time since `value` without a suffix: "40 minutes", "2 days". */
-export function formatElapsedTime(value: DateInput): string {
-  return dayjs(value).fromNow(true);
-}

@@ -1,3 +1,5 @@
+import { mockLinking } from './mockLinking';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -20,5 +22,5 @@ jest.mock('expo-font', () => ({
 }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
-  ...jest.requireActual('./linkingMock').linkingMock,
+  ...mockLinking,
 }));

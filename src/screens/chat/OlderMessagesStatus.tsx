@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { colors, sizes } from '../../constants/theme';
+import { Spinner } from '../../components/Spinner';
+import { sizes } from '../../constants/theme';
 import type { OlderMessages } from '../../hooks/chat';
 import { t } from '../../i18n';
 import { checkOnline } from '../../services/networkToasts';
@@ -12,7 +13,7 @@ export function OlderMessagesStatus({ status, load }: OlderMessages): ReactEleme
   return (
     <View style={styles.container}>
       {status === 'loading' ? (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+        <Spinner />
       ) : (
         <Button
           variant="text"

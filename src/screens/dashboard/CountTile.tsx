@@ -1,17 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '../../components/IconBadge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import {
-  colors,
-  COMPACT_MAX_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-  type Tone,
-} from '../../constants/theme';
+import { useHasLargeText } from '../../components/useHasLargeText';
+import { colors, radii, sizes, spacing, type Tone } from '../../constants/theme';
 import { t } from '../../i18n';
 import type { IconName, LabeledAction } from '../../types/ui';
 
@@ -25,7 +19,7 @@ interface CountTileProps extends LabeledAction {
 }
 
 export function CountTile({ label, onPress, icon, tone, count }: CountTileProps): ReactElement {
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       feedback="highlight"

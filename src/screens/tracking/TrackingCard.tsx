@@ -11,7 +11,7 @@ import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
 import { t } from '../../i18n';
 import type { Tracking } from '../../services/api/shipments';
 import { formatWeekdayDate } from '../../utils/dates';
-import { joinDetails } from '../../utils/format';
+import { joinDetails, preventLineBreaks } from '../../utils/format';
 import { getShipmentName, getStatusPill, isPastDate } from '../../utils/orders';
 import { getCoordinates } from './getCoordinates';
 import { TrackingRow } from './TrackingRow';
@@ -22,8 +22,6 @@ import {
   getStaleWarning,
 } from './trackingText';
 import { useCurrentTime } from './useCurrentTime';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export function TrackingCard({ tracking }: { tracking: Tracking }): ReactElement {
   const insets = useSafeAreaInsets();
@@ -37,7 +35,7 @@ export function TrackingCard({ tracking }: { tracking: Tracking }): ReactElement
     position && positionAt
       ? joinDetails(
           formatUpdateTime(positionAt, now),
-          formatCoordinates(position).replaceAll(' ', NO_BREAK_SPACE),
+          preventLineBreaks(formatCoordinates(position)),
         )
       : t(`orders.shipments.mode.${mode}`);
 

@@ -6,10 +6,8 @@ import { useIsOnline } from '../../../hooks/connectivity';
 import { useWithdrawDocument } from '../../../hooks/orders';
 import { t } from '../../../i18n';
 import type { ShippingDocument } from '../../../types/orders';
-import { formatFileSize, joinDetails } from '../../../utils/format';
+import { formatFileSize, joinDetails, preventLineBreaks } from '../../../utils/format';
 import { confirmAndSubmit } from '../manage/confirmAndSubmit';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface DocumentRowProps {
   document: ShippingDocument;
@@ -23,7 +21,7 @@ export function DocumentRow({ document, productName, isManager }: DocumentRowPro
   const isOnline = useIsOnline();
   const withdrawal = useWithdrawDocument(document.orderId, document.id);
   const lot = lotNumber && t('orders.lot', { lot: lotNumber });
-  const details = joinDetails(lot, formatFileSize(document.sizeBytes).replace(' ', NO_BREAK_SPACE));
+  const details = joinDetails(lot, preventLineBreaks(formatFileSize(document.sizeBytes)));
   // An order's certificates often share one title, so labels and dialogs add the lot.
   const uniqueTitle = joinDetails(title, lot);
 

@@ -2,7 +2,7 @@ const listeners = new Set<(event: { url: string }) => void>();
 let latestUrl: string | null = null;
 
 /** Replaces expo-linking's link delivery, which retains the latest URL until it is cleared. */
-export const linkingMock = {
+export const mockLinking = {
   getLinkingURL: () => latestUrl,
   clearInitialURL() {
     latestUrl = null;
