@@ -12,7 +12,7 @@ class PrivateS3Storage(S3Storage):
 
     def get_default_settings(self) -> dict[str, Any]:
         return {
-            **super().get_default_settings(),
+            **super().get_default_settings(),  # type: ignore[no-untyped-call]
             # A larger object is spooled to a temporary file. The default, 0, never spools.
             "max_memory_size": MEBIBYTE,
             "transfer_config": TransferConfig(use_threads=False),
