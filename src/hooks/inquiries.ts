@@ -3,7 +3,6 @@ import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react
 import { useApi, useServices } from '../context/ServicesContext';
 import {
   closeInquiry,
-  createInquiry,
   fetchInquiries,
   fetchInquiry,
   fetchInquiryCounts,
@@ -16,6 +15,7 @@ import {
   type NewInquiry,
 } from '../services/api/inquiries';
 import { deleteSentDraftFiles } from '../services/files/draftFiles';
+import { sendInquiry, type SentInquiry } from '../services/inquiries/sendInquiry';
 import { invalidateResource } from '../services/query/invalidateResource';
 import {
   completeInquiryDraft,
@@ -44,14 +44,14 @@ function cacheInquiry(queryClient: QueryClient, inquiry: Inquiry): void {
 
 /** The form keeps the fields of both types; the request has only those of the chosen one. */
 function buildNewInquiry({ draft, attachmentIds }: DraftSubmission): NewInquiry {
-  const { type, subject, body, productId, ...claimFields } = draft.values;
+  const { type, subject, body, productId, lotNumber, ...claimFields } = draft.values;
   return {
     clientId: draft.clientId,
     type,
     subject: subject.trim(),
     body: body.trim(),
     attachmentIds,
-    ...(type === 'cc' ? claimFields : { productId }),
+    ...(type === 'cc' ? { ...claimFields, lotNumber: lotNumber.trim() } : { productId }),
   };
 }
 
@@ -80,12 +80,12 @@ export function useInquiry(inquiryId: string): UseQueryResult<Inquiry> {
 }
 
 /** Deletes the draft on success, even when its screen has been closed. */
-export function useSendInquiryDraft(): ApiMutation<Inquiry, DraftSubmission> {
+export function useSendInquiryDraft(): ApiMutation<SentInquiry, DraftSubmission> {
   const services = useServices();
   return useApiMutation({
     mutationFn: (submission: DraftSubmission) =>
-      createInquiry(services.api, buildNewInquiry(submission)),
-    onSuccess(inquiry, { draft, attachmentIds }) {
+      sendInquiry(services.api, buildNewInquiry(submission)),
+    onSuccess({ inquiry }, { draft, attachmentIds }) {
       completeInquiryDraft(draft);
       deleteSentDraftFiles(services, getInquiryDraftKey(draft.params), attachmentIds);
       cacheInquiry(services.queryClient, inquiry);

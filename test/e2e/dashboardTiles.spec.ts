@@ -34,7 +34,7 @@ test('"Open inquiries" opens two segments whose counts add up to it', async ({
 
   await page.getByRole('button', { name: 'Open inquiries, 3' }).click();
 
-  await expect(page.getByRole('tab', { name: /Q&A|C&C/ })).toHaveText(['Q&A (2)', 'C&C (1)']);
+  await expect(page.getByRole('tab', { name: /Q&A|C&C/ })).toHaveText(['Q&A 2', 'C&C 1']);
   await expect(page.getByRole('button', { name: /Shelf life/ })).toHaveCount(2);
 });
 

@@ -152,6 +152,25 @@ test('a lost response, a reload and a second send store one inquiry', async ({
   expect(await listInquiries(await createApiClient(company.customer))).toHaveLength(1);
 });
 
+test('a subject changed after a lost response reaches the stored inquiry', async ({
+  openApp,
+  company,
+}) => {
+  const page = await openApp(company.customer, '/inquiries/new');
+  await fillInquiry(page, 'Halal certificate', 'Is the new one out?');
+  await dropNextResponse(page, '/inquiries');
+  await getButton(page, 'Send').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+
+  await getTextField(page, 'Subject').fill('Kosher certificate');
+  await getButton(page, 'Send').click();
+
+  await expect(page.getByTestId('message-row')).toHaveText([
+    /Subject: Kosher certificate/,
+    /Is the new one out/,
+  ]);
+});
+
 test('the server accepts the longest subject and message of emoji that the app accepts', async ({
   openApp,
   company,

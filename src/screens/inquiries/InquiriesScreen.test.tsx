@@ -27,8 +27,8 @@ test('opens an inquiry', async () => {
 test('counts open and answered inquiries under the open filter', async () => {
   await renderList({ filter: 'open' });
 
-  expect(await screen.findByRole('tab', { name: 'Q&A (3)' })).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'C&C (2)' })).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Q&A 3' })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'C&C 2' })).toBeOnTheScreen();
 });
 
 test('starts on the claims when only they match the filter', async () => {
@@ -36,12 +36,12 @@ test('starts on the claims when only they match the filter', async () => {
 
   await renderList({ filter: 'open' }, { 'GET /inquiries/counts': counts });
 
-  expect(await screen.findByRole('tab', { name: 'C&C (2)', selected: true })).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'C&C 2', selected: true })).toBeOnTheScreen();
 });
 
 test("starts a new inquiry of the segment's type", async () => {
   const { onNavigate } = await renderList();
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'C&C (5)' }));
+  await fireEventAsync.press(await screen.findByRole('tab', { name: 'C&C 5' }));
 
   await fireEventAsync.press(screen.getByRole('button', { name: 'New inquiry' }));
 

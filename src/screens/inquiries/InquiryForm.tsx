@@ -61,9 +61,10 @@ export function InquiryForm({
     sending.submit(
       { draft: saveInquiryDraft(params, values), attachmentIds },
       {
-        onSuccess({ id }) {
+        onSuccess({ inquiry, isAmended }) {
           impactAsync(ImpactFeedbackStyle.Light).catch(reportError);
-          navigation.replace('InquiryDetail', { inquiryId: id });
+          if (isAmended) showInfoToast(t('inquiries.correction.notice'));
+          navigation.replace('InquiryDetail', { inquiryId: inquiry.id });
         },
         onError(error) {
           setServerErrors(form, error);

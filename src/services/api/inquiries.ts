@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { CursorPage, QueryParams, Schemas } from '../../types/api';
 import type { ApiClient } from './client';
 
@@ -45,21 +43,9 @@ export async function replyToInquiry(
   return (await api.post<Message>(`/inquiries/${inquiryId}/messages`, reply)).data;
 }
 
-/**
- * After a lost response, the repeated `clientId` returns what the first attempt stored. Text or
- * files that the user has changed since then follow as a reply, so that nothing is dropped.
- */
+/** A repeated `clientId` returns what the first request stored. */
 export async function createInquiry(api: ApiClient, request: NewInquiry): Promise<Inquiry> {
-  const { data: inquiry } = await api.post<Inquiry>('/inquiries', request);
-  const { body, attachmentIds = [] } = request;
-  const storedIds = inquiry.messages.flatMap(({ attachments }) => attachments.map(({ id }) => id));
-  const unstoredIds = attachmentIds.filter((id) => !storedIds.includes(id));
-  const isBodyStored = inquiry.messages.some((message) => message.body === body);
-  if (isBodyStored && unstoredIds.length === 0) return inquiry;
-
-  const reply = { clientId: randomUUID(), body, attachmentIds: unstoredIds };
-  const message = await replyToInquiry(api, inquiry.id, reply);
-  return { ...inquiry, messages: [...inquiry.messages, message] };
+  return (await api.post<Inquiry>('/inquiries', request)).data;
 }
 
 /** On a closed claim, changes only the outcome. */
