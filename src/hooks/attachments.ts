@@ -1,16 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { FileSource } from '../adapters/filePicker';
 import { MAX_ATTACHMENT_COUNT } from '../constants/attachments';
 import { useServices } from '../context/ServicesContext';
 import { t } from '../i18n';
-import { createApiError } from '../services/api/apiError';
-import {
-  downloadAttachment,
-  getAttachmentPath,
-  type AttachmentVariant,
-} from '../services/files/attachmentFiles';
 import {
   deleteDraftFile,
   deleteDraftFiles,
@@ -112,37 +105,4 @@ export function useAttachmentDraft(draftKey: string): AttachmentDraft {
     remove: (file) => deleteDraftFile(services, file),
     clear: () => deleteDraftFiles(services, draftKey),
   };
-}
-
-/** Returns a URI for the image at `path` in the `FileStore`. */
-export function useLocalImageUri(path: string): string | undefined {
-  const { fileStore } = useServices().adapters;
-  const query = useQuery({
-    queryKey: ['localImages', path],
-    queryFn: () => fileStore.getFileUri(path),
-    networkMode: 'always',
-    staleTime: Infinity,
-  });
-  return query.data ?? undefined;
-}
-
-/** Downloads the image once. The key has no persisted root, because a URI is valid for one run. */
-export function useAttachmentImageUri(
-  attachment: Attachment,
-  variant: AttachmentVariant,
-): UseQueryResult<string> {
-  const services = useServices();
-  const path = getAttachmentPath(attachment, variant);
-  return useQuery({
-    queryKey: ['attachmentImages', path],
-    async queryFn() {
-      await downloadAttachment(services, attachment, variant);
-      const uri = await services.adapters.fileStore.getFileUri(path);
-      if (!uri) throw createApiError({ kind: 'unreachable' });
-      return uri;
-    },
-    networkMode: 'always',
-    refetchOnReconnect: true,
-    staleTime: Infinity,
-  });
 }

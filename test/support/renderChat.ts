@@ -2,15 +2,16 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { ChatScreen } from '../../src/screens/chat/ChatScreen';
 import type { ChatMessage } from '../../src/types/chat';
-import { createChatRoute } from './chatFactories';
+import { COMPANY_ID, createChatRoute } from './chatFactories';
 import { stubChatSocket, withChatSync } from './chatSocket';
 import { renderScreen } from './render';
 import type { TestServicesOptions } from './testServices';
 
-/** Opens a customer's chat, with `messages` on the server, and waits for the composer. */
+/** Opens a company's chat, with `messages` on the server, and waits for the composer. */
 export async function renderChat(messages: ChatMessage[] = [], options?: TestServicesOptions) {
   const socket = stubChatSocket();
   const context = await renderScreen(withChatSync(ChatScreen), {
+    params: { companyId: COMPANY_ID },
     routes: { 'GET /chat': createChatRoute(messages) },
     ...options,
   });

@@ -8,11 +8,8 @@ import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { radii, spacing } from '../../constants/theme';
-import {
-  useLocalImageUri,
-  type AttachmentDraft,
-  type DraftAttachment,
-} from '../../hooks/attachments';
+import type { AttachmentDraft, DraftAttachment } from '../../hooks/attachments';
+import { useLocalImageUri } from '../../hooks/attachmentFiles';
 import { t } from '../../i18n';
 import { formatFileSize } from '../../utils/format';
 

@@ -1,15 +1,16 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useAttachmentImageUri } from '../../hooks/attachments';
+import { useAttachmentImageUri } from '../../hooks/attachmentFiles';
 import { t } from '../../i18n';
 import { checkOnline } from '../../services/networkToasts';
 import type { Schemas } from '../../types/api';
+import { MessageTime } from '../thread/MessageTime';
 import { ImageViewer } from './ImageViewer';
 
 type Attachment = Schemas['Attachment'];
@@ -24,11 +25,17 @@ function getThumbnailSize({ width, height }: Attachment): { width: number; heigh
   return { width: clampSide(MAX_SIDE * aspectRatio), height: clampSide(MAX_SIDE / aspectRatio) };
 }
 
-export function ImageAttachment({ attachment }: { attachment: Attachment }): ReactElement {
+interface ImageAttachmentProps {
+  attachment: Attachment;
+  time?: string;
+}
+
+export function ImageAttachment({ attachment, time }: ImageAttachmentProps): ReactElement {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { data: uri, isFetching, refetch } = useAttachmentImageUri(attachment, 'thumbnail');
 
   function handlePress(): void {
+    Keyboard.dismiss();
     if (uri) setIsViewerOpen(true);
     else if (checkOnline()) void refetch();
   }
@@ -56,6 +63,11 @@ export function ImageAttachment({ attachment }: { attachment: Attachment }): Rea
             </Text>
           </>
         )}
+        {!!time && (
+          <View style={styles.time}>
+            <MessageTime time={time} color="onAccent" />
+          </View>
+        )}
       </Touchable>
       {isViewerOpen && (
         <ImageViewer
@@ -80,4 +92,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
   },
   error: { padding: spacing.sm },
+  time: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.text,
+  },
 });

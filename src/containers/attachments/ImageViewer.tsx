@@ -10,7 +10,7 @@ import { ModalWindow } from '../../components/ModalWindow';
 import { Text } from '../../components/Text';
 import { ToastHost } from '../../components/ToastHost';
 import { colors, sizes, spacing } from '../../constants/theme';
-import { useAttachmentImageUri } from '../../hooks/attachments';
+import { useAttachmentImageUri } from '../../hooks/attachmentFiles';
 import { t } from '../../i18n';
 import type { Schemas } from '../../types/api';
 import { useAttachmentOpener } from './useAttachmentOpener';

@@ -1,9 +1,14 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import type { FileViewer } from '../../adapters/fileViewer';
 import { useServices } from '../../context/ServicesContext';
 import { t } from '../../i18n';
-import { downloadAttachment, getAttachmentPath } from '../../services/files/attachmentFiles';
+import {
+  checkAttachmentCache,
+  downloadAttachment,
+  getAttachmentPath,
+} from '../../services/files/attachmentFiles';
 import { checkOnline } from '../../services/networkToasts';
 import type { Schemas } from '../../types/api';
 import { showErrorToast } from '../../utils/toast';
@@ -18,14 +23,14 @@ interface AttachmentOpener {
 /** Hands the attachment to another app, after downloading it if the device has no copy. */
 export function useAttachmentOpener(attachment: Schemas['Attachment']): AttachmentOpener {
   const services = useServices();
-  const { fileStore, fileViewer } = services.adapters;
+  const { fileViewer } = services.adapters;
   const [progress, setProgress] = useState<number>();
   const controller = useRef<AbortController | null>(null);
   const path = getAttachmentPath(attachment, 'original');
   const detail = attachment.name;
 
   // A file must not open over another screen.
-  useEffect(() => () => controller.current?.abort(), []);
+  useFocusEffect(useCallback(() => () => controller.current?.abort(), []));
 
   async function download(retry: () => void): Promise<boolean> {
     if (controller.current || !checkOnline()) return false;
@@ -46,7 +51,8 @@ export function useAttachmentOpener(attachment: Schemas['Attachment']): Attachme
 
   async function open(method: keyof FileViewer): Promise<void> {
     try {
-      const hasFile = (await fileStore.hasFile(path)) || (await download(() => void open(method)));
+      const isCached = await checkAttachmentCache(services, attachment, 'original');
+      const hasFile = isCached || (await download(() => void open(method)));
       if (hasFile) await fileViewer[method](path, attachment.mime);
     } catch (error) {
       services.reportError(error);

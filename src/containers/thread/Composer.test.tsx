@@ -50,6 +50,17 @@ test('repeats the clientId of an unchanged draft after a restart', async () => {
   expect(getClientIds()).toEqual([getClientIds()[0], getClientIds()[0]]);
 });
 
+test('uses a new clientId for text that repeats a stored message', async () => {
+  const { onSend, getClientIds } = await renderComposer();
+  await sendMessage('OK');
+  await typeMessage('OK, and');
+  await act(async () => onSend.mock.calls[0][1]());
+
+  await sendMessage('OK');
+
+  expect(new Set(getClientIds()).size).toBe(2);
+});
+
 test('uses a new clientId for changed text', async () => {
   const { getClientIds } = await renderComposer();
 

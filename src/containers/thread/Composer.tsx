@@ -7,6 +7,7 @@ import { BareTextInput } from '../../components/BareTextInput';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { colors, sizes, spacing } from '../../constants/theme';
+import { useServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../hooks/connectivity';
 import { t } from '../../i18n';
 import { checkOnline } from '../../services/networkToasts';
@@ -42,6 +43,7 @@ export function Composer({
   onTyping,
 }: ComposerProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { reportError } = useServices();
   const isOnline = useIsOnline();
   const { body, setBody, attachmentDraft, prepareContent, clear } = useMessageDraft(draftKey);
   const [isAttachSheetVisible, setIsAttachSheetVisible] = useState(false);
@@ -64,7 +66,7 @@ export function Composer({
     if (!checkOnline()) return;
     setIsSendBlocked(!!validationError);
     if (validationError) return;
-    void impactAsync(ImpactFeedbackStyle.Light);
+    impactAsync(ImpactFeedbackStyle.Light).catch(reportError);
     onSend(prepareContent(), clear);
   }
 

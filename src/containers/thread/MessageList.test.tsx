@@ -1,13 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 
 import {
   COLLEAGUE,
   createChatMessage,
   createChatMessages,
 } from '../../../test/support/chatFactories';
+import { createAttachment } from '../../../test/support/inquiryFactories';
 import { renderScreen } from '../../../test/support/render';
 import type { ThreadMessage } from '../../types/thread';
+import { formatTime } from '../../utils/dates';
 import { MessageList } from './MessageList';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
 async function renderMessages(messages: ThreadMessage[]) {
   await renderScreen(() => <MessageList showsAuthorNames messages={messages} />);
@@ -44,4 +49,22 @@ test('names an author once for consecutive messages', async () => {
   ]);
 
   expect(screen.getAllByText('Owen Baptiste')).toHaveLength(1);
+});
+
+test('opens a link in a message', async () => {
+  await renderMessages([createChatMessage(1, { body: 'See https://example.com/coa.' })]);
+
+  await fireEventAsync.press(screen.getByRole('link'));
+
+  expect(openURL).toHaveBeenCalledWith('https://example.com/coa');
+});
+
+test('shows the time of a message without text inside its file bubble', async () => {
+  const message = createChatMessage(1, { body: '', attachments: [createAttachment()] });
+
+  await renderMessages([message]);
+
+  expect(screen.getByRole('button', { name: 'Open report.pdf' })).toContainElement(
+    screen.getByText(formatTime(message.at)),
+  );
 });

@@ -2,12 +2,14 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { fonts, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import type { ThreadMessage } from '../../types/thread';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
 import { MessageAttachment } from '../attachments/MessageAttachment';
 import { Bubble } from './Bubble';
 import { DeliveryStatusLine } from './DeliveryStatusLine';
+import { MessageBody } from './MessageBody';
+import { MessageTime } from './MessageTime';
 
 interface MessageRowProps {
   message: ThreadMessage;
@@ -27,18 +29,8 @@ export const MessageRow = memo(function MessageRow({
   onDelete,
 }: MessageRowProps): ReactElement {
   const { clientId, author, body, attachments, at, deliveryStatus } = message;
-  const isOnAccent = isOwn && !!body;
-  const time = (
-    <Text
-      variant="tag"
-      color={isOnAccent ? 'onAccent' : 'textSecondary'}
-      align="right"
-      isTabular
-      style={[styles.time, !body && styles.timeBelowAttachment]}
-    >
-      {formatTime(at)}
-    </Text>
-  );
+  const time = formatTime(at);
+  const timedAttachment = body ? undefined : attachments.at(-1);
 
   return (
     <View testID="message-row" style={styles.row}>
@@ -54,17 +46,17 @@ export const MessageRow = memo(function MessageRow({
           </Text>
         )}
         {attachments.map((attachment) => (
-          <MessageAttachment key={attachment.id} attachment={attachment} />
+          <MessageAttachment
+            key={attachment.id}
+            attachment={attachment}
+            time={attachment === timedAttachment ? time : undefined}
+          />
         ))}
-        {body ? (
+        {!!body && (
           <Bubble isOwn={isOwn} style={styles.bubble}>
-            <Text selectable color={isOwn ? 'onAccent' : 'text'}>
-              {body}
-            </Text>
-            {time}
+            <MessageBody body={body} isOwn={isOwn} />
+            <MessageTime time={time} color={isOwn ? 'onAccent' : 'textSecondary'} />
           </Bubble>
-        ) : (
-          time
         )}
         {deliveryStatus && (
           <DeliveryStatusLine
@@ -86,7 +78,5 @@ const styles = StyleSheet.create({
   ownContent: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   otherContent: { alignSelf: 'flex-start', alignItems: 'flex-start' },
   author: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
-  time: { fontFamily: fonts.regular, fontSize: 11 },
-  timeBelowAttachment: { paddingHorizontal: spacing.xs },
   bubble: { maxWidth: '100%', paddingBottom: spacing.sm - 2 },
 });

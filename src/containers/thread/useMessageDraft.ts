@@ -35,6 +35,7 @@ export function useMessageDraft(draftKey: string): MessageDraftControls {
 
   function clear(): void {
     if (getMessageDraft(draftKey).body === body) deleteMessageDraft(draftKey);
+    else updateMessageDraft(draftKey, { attempt: undefined });
     attachmentDraft.files.forEach(attachmentDraft.remove);
   }
 

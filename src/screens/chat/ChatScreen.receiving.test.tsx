@@ -12,7 +12,7 @@ import {
   CUSTOMER,
   MANAGER,
 } from '../../../test/support/chatFactories';
-import { createCustomer } from '../../../test/support/factories';
+import { createCustomer, createManager } from '../../../test/support/factories';
 import { renderChat } from '../../../test/support/renderChat';
 
 // The list batches its updates on a timer, which would fire outside act().
@@ -133,6 +133,15 @@ test("names the author of a colleague's message", async () => {
   await renderChat([createChatMessage(1, { author: COLLEAGUE })]);
 
   expect(screen.getByText('Owen Baptiste')).toBeOnTheScreen();
+});
+
+test("names a company's only contact once, in the manager's header", async () => {
+  const authors = [CUSTOMER, MANAGER, CUSTOMER];
+  const messages = authors.map((author, index) => createChatMessage(index + 1, { author }));
+
+  await renderChat(messages, { user: createManager() });
+
+  expect(screen.getAllByText(CUSTOMER.name)).toHaveLength(1);
 });
 
 test('loads older messages at the end of the list', async () => {

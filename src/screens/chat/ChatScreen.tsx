@@ -14,8 +14,8 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
   const user = useCurrentUser();
   // Every route that a manager can open names the company.
   const companyId = route.params?.companyId ?? user.company?.id ?? '';
-  const counterpart = getCounterpart(user, companyId);
   const query = useChatHistory(companyId);
+  const counterpart = getCounterpart(user, companyId, query.data?.messages ?? []);
 
   return (
     <Screen avoidsKeyboard>

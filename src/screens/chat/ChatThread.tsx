@@ -37,9 +37,8 @@ export function ChatThread({ companyId, history, counterpart }: ChatThreadProps)
   const typingUserName = useTypingUserName(companyId);
   useReadReceipt(companyId, history, useIsFocused());
 
-  // The header already names a customer's manager.
   const showsAuthorNames = messages.some(
-    ({ author }) => author.id !== user.id && author.id !== user.manager?.id,
+    ({ author }) => author.id !== user.id && author.id !== counterpart.userId,
   );
 
   return (

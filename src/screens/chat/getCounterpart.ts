@@ -1,25 +1,38 @@
 import { t } from '../../i18n';
 import type { Me } from '../../types/api';
+import type { ChatMessage } from '../../types/chat';
 
 /** The other side of a conversation, as the chat screen presents it. */
 export interface Counterpart {
   name: string;
   description?: string;
+  /** The only person whom the header names. Their messages need no label. */
+  userId?: string;
   hasAvatar: boolean;
   emptyHint: string;
   /** Shown above a conversation that has messages. */
   notice?: string;
 }
 
-export function getCounterpart(user: Me, companyId: string): Counterpart {
-  if (user.role === 'manager') {
-    const company = user.managedCompanies.find(({ id }) => id === companyId);
-    return {
-      name: company?.name ?? t('common.navigation.chat'),
-      hasAvatar: !!company,
-      emptyHint: t('chat.empty.managerHint'),
-    };
-  }
+function getCompanyCounterpart(user: Me, companyId: string, messages: ChatMessage[]): Counterpart {
+  const company = user.managedCompanies.find(({ id }) => id === companyId);
+  const contactNameById = new Map(
+    messages
+      .filter(({ author }) => author.role === 'customer')
+      .map(({ author }) => [author.id, author.name]),
+  );
+  const contactIds = [...contactNameById.keys()];
+  return {
+    name: company?.name ?? t('common.navigation.chat'),
+    description: [...contactNameById.values()].join(', '),
+    userId: contactIds.length === 1 ? contactIds[0] : undefined,
+    hasAvatar: !!company,
+    emptyHint: t('chat.empty.managerHint'),
+  };
+}
+
+export function getCounterpart(user: Me, companyId: string, messages: ChatMessage[]): Counterpart {
+  if (user.role === 'manager') return getCompanyCounterpart(user, companyId, messages);
   if (!user.manager) {
     return {
       name: t('common.appName'),
@@ -32,6 +45,7 @@ export function getCounterpart(user: Me, companyId: string): Counterpart {
   return {
     name: user.manager.name,
     description: t('chat.yourManager'),
+    userId: user.manager.id,
     hasAvatar: true,
     emptyHint: t('chat.empty.customerHint', { name: user.manager.name }),
   };
