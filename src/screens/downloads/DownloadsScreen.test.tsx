@@ -4,6 +4,7 @@ import { createDownloadRecord } from '../../../test/support/catalogFactories';
 import { createPage } from '../../../test/support/factories';
 import { createAdaptersWithLocalCopy } from '../../../test/support/localCopies';
 import { renderScreen } from '../../../test/support/render';
+import { formatDate } from '../../utils/dates';
 import { DownloadsScreen } from './DownloadsScreen';
 
 const routes = {
@@ -11,10 +12,13 @@ const routes = {
   'PATCH /downloads/download-1': createDownloadRecord(),
 };
 
-test.each(['sheet.pdf', 'Waxy Maize Starch · 512 B', 'Today'])('shows "%s"', async (text) => {
+test('shows the name, source, size and date of a download', async () => {
+  const date = formatDate(createDownloadRecord().downloadedAt);
+
   await renderScreen(DownloadsScreen, { routes });
 
-  expect(await screen.findByText(text)).toBeOnTheScreen();
+  expect(await screen.findByText('sheet.pdf')).toBeOnTheScreen();
+  expect(screen.getByText(`Waxy Maize Starch 512 B · ${date}`)).toBeOnTheScreen();
 });
 
 test('shows the empty prompt', async () => {

@@ -10,12 +10,13 @@ import { useBrowseProductsAction } from '../../containers/useBrowseProductsActio
 import { useDownloads } from '../../hooks/downloads';
 import { t } from '../../i18n';
 import type { Download } from '../../services/api/downloads';
-import { formatRelativeDay } from '../../utils/dates';
+import { formatDate, formatMonthYear } from '../../utils/dates';
 import { formatFileSize, joinDetails } from '../../utils/format';
 
 function HistoryRow({ download }: { download: Download }): ReactElement {
-  const { sourceType, sourceLabel, fileName, sizeBytes, currentFile } = download;
-  const subtitle = joinDetails(sourceLabel, formatFileSize(sizeBytes));
+  const { sourceType, sourceLabel, fileName, sizeBytes, downloadedAt, currentFile } = download;
+  const details = joinDetails(formatFileSize(sizeBytes), formatDate(downloadedAt));
+  const subtitle = `${sourceLabel}\n${details}`;
   if (!currentFile) {
     return (
       <FileRow title={fileName} subtitle={subtitle} fileName={fileName}>
@@ -44,7 +45,7 @@ export function DownloadsScreen(): ReactElement {
       <QueryList
         query={downloads}
         getKey={(download) => download.id}
-        getSectionTitle={(download) => formatRelativeDay(download.downloadedAt)}
+        getSectionTitle={(download) => formatMonthYear(download.downloadedAt)}
         renderItem={(download) => <HistoryRow download={download} />}
         empty={{
           icon: 'download-outline',
