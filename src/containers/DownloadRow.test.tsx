@@ -40,7 +40,7 @@ test('shows the percentage during a transfer', async () => {
   expect(await screen.findByText('40%')).toBeOnTheScreen();
 });
 
-test('offers Download again after a cancel', async () => {
+test('restores the Download button after a cancel', async () => {
   const { adapters } = await renderRow();
   jest.spyOn(adapters.fileStore, 'downloadFile').mockImplementation(stallDownload);
   await pressButton('Download Data sheet');
@@ -88,4 +88,17 @@ test('marks a copy of a replaced file', async () => {
   await renderRow({ adapters: createAdaptersWithLocalCopy(), file });
 
   expect(screen.getByText('Newer version available')).toBeOnTheScreen();
+});
+
+test('offers "Download again" on a history row whose file was deleted', async () => {
+  const adapters = createAdaptersWithLocalCopy();
+  adapters.fileStore.files.clear();
+  const record = createDownloadRecord();
+
+  await renderScreen(
+    () => <DownloadRow sourceType="tech_file" file={createTechFile()} record={record} />,
+    { adapters },
+  );
+
+  expect(screen.getByText('Download again')).toBeOnTheScreen();
 });

@@ -5,6 +5,8 @@ import {
   COLLEAGUE,
   createChatMessage,
   createChatMessages,
+  CUSTOMER,
+  MANAGER,
 } from '../../../test/support/chatFactories';
 import { createAttachment } from '../../../test/support/inquiryFactories';
 import { renderScreen } from '../../../test/support/render';
@@ -15,7 +17,7 @@ import { MessageList } from './MessageList';
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
 async function renderMessages(messages: ThreadMessage[]) {
-  await renderScreen(() => <MessageList showsAuthorNames messages={messages} />);
+  await renderScreen(() => <MessageList counterpartId={MANAGER.id} messages={messages} />);
 }
 
 test('mounts a bounded number of rows for 5,000 messages', async () => {
@@ -50,6 +52,18 @@ test('names an author once for consecutive messages', async () => {
 
   expect(screen.getAllByText('Owen Baptiste')).toHaveLength(1);
 });
+
+test.each([
+  { previousAuthor: CUSTOMER, expectedCount: 0 },
+  { previousAuthor: COLLEAGUE, expectedCount: 1 },
+])(
+  'names the counterpart $expectedCount times after $previousAuthor.name',
+  async ({ previousAuthor, expectedCount }) => {
+    await renderMessages([createChatMessage(1, { author: previousAuthor }), createChatMessage(2)]);
+
+    expect(screen.queryAllByText(MANAGER.name)).toHaveLength(expectedCount);
+  },
+);
 
 test('opens a link in a message', async () => {
   await renderMessages([createChatMessage(1, { body: 'See https://example.com/coa.' })]);

@@ -17,8 +17,8 @@ const SCROLL_BUTTON_OFFSET = 400;
 interface MessageListProps {
   /** Oldest first. An unchanged message must keep its identity, so that its row is not rendered. */
   messages: readonly ThreadMessage[];
-  /** Labels other people's messages. */
-  showsAuthorNames?: boolean;
+  /** The person whom the screen's header names. */
+  counterpartId?: string;
   typingUserName?: string;
   /** Above the oldest message. */
   header?: ReactNode;
@@ -34,7 +34,7 @@ interface MessageListProps {
 /** A virtualized thread that opens at its newest message. The list is inverted. */
 export function MessageList({
   messages,
-  showsAuthorNames = false,
+  counterpartId,
   typingUserName,
   header,
   footer,
@@ -55,18 +55,8 @@ export function MessageList({
   }, [newestOwnClientId]);
 
   function renderMessage({ item, index }: ListRenderItemInfo<ThreadMessage>): ReactElement {
-    const { isFirstOfDay, isFirstOfAuthor } = getRowLayout(item, newestFirst[index + 1]);
-    const isOwn = item.author.id === userId;
-    return (
-      <MessageRow
-        message={item}
-        isOwn={isOwn}
-        hasDaySeparator={isFirstOfDay}
-        hasAuthorName={showsAuthorNames && isFirstOfAuthor && !isOwn}
-        onRetry={onRetry}
-        onDelete={onDelete}
-      />
-    );
+    const layout = getRowLayout(item, newestFirst[index + 1], { userId, counterpartId });
+    return <MessageRow {...layout} message={item} onRetry={onRetry} onDelete={onDelete} />;
   }
 
   return (

@@ -7,7 +7,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { Composer } from '../../containers/thread/Composer';
 import { MessageList } from '../../containers/thread/MessageList';
 import { useChatActions, useChatThread, useReadReceipt, useTypingUserName } from '../../hooks/chat';
-import { useCurrentUser } from '../../hooks/me';
 import { t } from '../../i18n';
 import { removeOutboxMessage } from '../../stores/chatOutbox';
 import type { ChatHistory } from '../../types/chat';
@@ -31,15 +30,10 @@ interface ChatThreadProps {
 }
 
 export function ChatThread({ companyId, history, counterpart }: ChatThreadProps): ReactElement {
-  const user = useCurrentUser();
   const { messages, olderMessages } = useChatThread(companyId, history);
   const { sendMessage, retryMessage, sendTyping } = useChatActions(companyId);
   const typingUserName = useTypingUserName(companyId);
   useReadReceipt(companyId, history, useIsFocused());
-
-  const showsAuthorNames = messages.some(
-    ({ author }) => author.id !== user.id && author.id !== counterpart.userId,
-  );
 
   return (
     <>
@@ -49,7 +43,7 @@ export function ChatThread({ companyId, history, counterpart }: ChatThreadProps)
       {messages.length > 0 || typingUserName ? (
         <MessageList
           messages={messages}
-          showsAuthorNames={showsAuthorNames}
+          counterpartId={counterpart.userId}
           typingUserName={typingUserName}
           header={<OlderMessagesStatus {...olderMessages} />}
           onOldestReached={olderMessages.status === 'available' ? olderMessages.load : undefined}

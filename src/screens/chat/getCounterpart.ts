@@ -6,7 +6,7 @@ import type { ChatMessage } from '../../types/chat';
 export interface Counterpart {
   name: string;
   description?: string;
-  /** The only person whom the header names. Their messages need no label. */
+  /** Set when the header names exactly one person. */
   userId?: string;
   hasAvatar: boolean;
   emptyHint: string;

@@ -24,7 +24,6 @@ function InquiryThread({ inquiry }: { inquiry: Inquiry }): ReactElement {
   return (
     <>
       <MessageList
-        showsAuthorNames
         alignment="top"
         messages={inquiry.messages}
         header={<InquirySummaryCard inquiry={inquiry} />}
