@@ -1,10 +1,12 @@
 import { dropSockets, expect, goOffline, goOnline, test } from './support';
 import {
-  attachChatDocument,
+  attachFile,
   createChatMessages,
+  createPhotoFile,
   getComposer,
   sendChatMessage,
 } from './support/chat';
+import { createPdfFile, getButton } from './support/inquiries';
 
 const QUESTION = 'Is Thursday still the plan?';
 
@@ -66,12 +68,23 @@ test('the manager opens a document that the customer sent', async ({ company, op
   const customerPage = await openApp(company.customer, '/chat');
   const managerPage = await openApp(company.manager, `/chat/${company.id}`);
 
-  await attachChatDocument(customerPage, 'Receiving report.pdf');
-  await customerPage.getByRole('button', { name: 'Send', exact: true }).click();
+  await attachFile(customerPage, createPdfFile('Receiving report.pdf'));
+  await getButton(customerPage, 'Send').click();
   const download = managerPage.waitForEvent('download');
   await managerPage.getByRole('button', { name: 'Open Receiving report.pdf' }).click();
 
   expect((await download).suggestedFilename()).toBe('Receiving report.pdf');
+});
+
+test('the manager sees a photo that the customer sent', async ({ company, openApp }) => {
+  const customerPage = await openApp(company.customer, '/chat');
+  const managerPage = await openApp(company.manager, `/chat/${company.id}`);
+  const photo = await createPhotoFile(customerPage);
+
+  await attachFile(customerPage, photo);
+  await getButton(customerPage, 'Send').click();
+
+  await expect(managerPage.getByAltText(photo.name)).toHaveJSProperty('naturalWidth', 300);
 });
 
 test('offline, the history and the draft survive a restart and sending is refused', async ({

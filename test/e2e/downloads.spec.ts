@@ -1,14 +1,11 @@
-import type { Page } from '@playwright/test';
 import { stat } from 'node:fs/promises';
 
-import { expect, failRequests, goOffline, test } from './support';
+import { expect, failRequests, goOffline, goOnline, test } from './support';
 import { createProductWithFile, downloadAndRecord, pressAndWaitForFile } from './support/catalog';
+import { stallDownloads } from './support/connectionFaults';
+import { readDeviceStorage } from './support/deviceStorage';
 
 const DOWNLOAD_BUTTON = 'Download Technical data sheet';
-
-function countLocalFiles(page: Page) {
-  return page.evaluate(async () => (await (await caches.open('standIn.files')).keys()).length);
-}
 
 test('acceptance 4: Download opens the file and adds one history row with its size', async ({
   openApp,
@@ -23,7 +20,7 @@ test('acceptance 4: Download opens the file and adds one history row with its si
 
   expect((await stat(await openedFile.path())).size).toBe(file.size_bytes);
   await expect(page.getByText(file.file_name)).toHaveCount(1);
-  await expect(page.getByText(`${product.name} · ${file.size_bytes} B`)).toBeVisible();
+  await expect(page.getByText(`${product.name} ${file.size_bytes} B`)).toBeVisible();
 });
 
 test('a file named 시험성적서 (최종).pdf keeps its name', async ({ openApp, company, control }) => {
@@ -46,7 +43,28 @@ test('a failed download leaves no file and no record', async ({ openApp, company
   await page.getByRole('button', { name: DOWNLOAD_BUTTON }).click();
 
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  expect(await countLocalFiles(page)).toBe(0);
+  expect(await readDeviceStorage(page)).toMatchObject({ fileUrls: [] });
+  await page.goto('/downloads');
+  await expect(page.getByText('No downloads yet')).toBeVisible();
+});
+
+test('a download cut by going offline leaves no file and no record', async ({
+  openApp,
+  company,
+  control,
+}) => {
+  const { product, file } = await createProductWithFile(control);
+  const page = await openApp(company.customer, `/products/${product.id}`);
+  const closeConnection = await stallDownloads(page, `/files/tech_file/${file.id}`);
+  await page.getByRole('button', { name: DOWNLOAD_BUTTON }).click();
+  await expect(page.getByText(/^[45]\d%$/)).toBeVisible();
+
+  await goOffline(page);
+  closeConnection();
+
+  await expect(page.getByText('Download failed')).toBeVisible();
+  expect(await readDeviceStorage(page)).toMatchObject({ fileUrls: [] });
+  await goOnline(page);
   await page.goto('/downloads');
   await expect(page.getByText('No downloads yet')).toBeVisible();
 });
@@ -116,5 +134,5 @@ test('withdrawing a document deletes its local copy', async ({
   await managerApi.delete(`/orders/${order.id}/documents/${document.id}`);
 
   await expect(page.getByText('Withdrawn', { exact: true })).toBeVisible();
-  await expect.poll(() => countLocalFiles(page)).toBe(0);
+  await expect.poll(() => readDeviceStorage(page)).toMatchObject({ fileUrls: [] });
 });

@@ -1,21 +1,19 @@
-import type { Page } from '@playwright/test';
-
 import {
-  attachChatDocument,
+  attachFile,
   createChatMessages,
+  createPhotoFile,
   getComposer,
+  muteChatSocket,
   sendChatMessage,
 } from '../e2e/support/chat';
+import { NOTIFICATIONS_DENIED } from '../e2e/support/deviceStorage';
+import { createPdfFile, getButton } from '../e2e/support/inquiries';
 import { captureScreen, expect, failRequests, goOffline, holdRequests, test } from './support';
 
 const LONG_NAME = 'Internationale Süßwaren- und Backmittelfabrik Niederrhein GmbH & Co. KG';
 const LONG_TEXT =
   'For the spring range we would need the low-viscosity grade in 25 kg bags, on heat-treated ' +
   'pallets, with the lot number printed on two sides.';
-
-function muteChatSocket(page: Page) {
-  return page.routeWebSocket(/\/chat\?/, () => {});
-}
 
 test.describe('chat', () => {
   // The muted socket sends no read frame, which would change the demo data.
@@ -69,13 +67,23 @@ test.describe('chat', () => {
       [company.manager, `https://millrace.example/${'specification'.repeat(6)}`],
     ]);
     const page = await openApp(company.customer, '/chat');
-    await attachChatDocument(page, 'Packaging requirements for the spring range 2027.pdf');
+    await attachFile(page, createPdfFile('Packaging requirements for the spring range 2027.pdf'));
     await getComposer(page).fill(LONG_TEXT);
     await captureScreen(page, 'chat/long-content');
 
     await getComposer(page).fill(LONG_TEXT.repeat(30));
     await expect(page.getByText(/Use at most/)).toBeVisible();
     await captureScreen(page, 'chat/too-long');
+  });
+
+  test('a photo and a document without text', async ({ company, openApp }) => {
+    const page = await openApp(company.customer, '/chat');
+    await attachFile(page, createPdfFile());
+    await getButton(page, 'Send').click();
+    await attachFile(page, await createPhotoFile(page));
+    await getButton(page, 'Send').click();
+    await expect(page.getByTestId('message-list').getByAltText('Pallet.png')).toBeVisible();
+    await captureScreen(page, 'chat/attachments');
   });
 
   test('no manager', async ({ control, company, openApp }) => {
@@ -122,7 +130,7 @@ test.describe('conversations', () => {
     });
     await createChatMessages(control, company, [[company.customer, LONG_TEXT]]);
     await createChatMessages(control, longNameCompany, [[manager, LONG_TEXT]]);
-    const page = await openApp(manager, '/conversations');
+    const page = await openApp(manager, '/conversations', NOTIFICATIONS_DENIED);
     await expect(page.getByText('Alder Foods')).toBeVisible();
     await captureScreen(page, 'conversations/long-content');
 

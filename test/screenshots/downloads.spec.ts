@@ -3,6 +3,7 @@ import {
   createProductWithFile,
   downloadAndRecord,
 } from '../e2e/support/catalog';
+import { NOTIFICATIONS_DENIED } from '../e2e/support/deviceStorage';
 import { captureScreen, expect, failRequests, goOffline, holdRequests, test } from './support';
 
 const PATH = '/downloads';
@@ -46,7 +47,7 @@ test('downloads, each row state', async ({ openApp, company, control, createApiC
   await api.post(PATH, { sourceType: 'tech_file', sourceId: saved.file.id });
   const managerApi = await createApiClient(company.manager);
   await managerApi.delete(`/orders/${order.id}/documents/${invoice.id}`);
-  const page = await openApp(company.customer, PATH);
+  const page = await openApp(company.customer, PATH, NOTIFICATIONS_DENIED);
   await downloadAndRecord(page, `Download ${saved.file.file_name}`);
   await captureScreen(page, 'downloads/history');
 

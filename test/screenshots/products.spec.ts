@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { createLongProduct, dragRowLeft, pressAndWaitForFile } from '../e2e/support/catalog';
-import { captureScreen, expect, failRequests, goOffline, holdRequests, test } from './support';
+import {
+  API_URL,
+  captureScreen,
+  expect,
+  failRequests,
+  goOffline,
+  holdRequests,
+  test,
+} from './support';
 
 const DETAIL_PATH = /^\/products\/[\da-f-]{36}$/;
 
@@ -65,6 +73,30 @@ test('search, no match', async ({ openApp }) => {
   await page.getByRole('searchbox').fill('saffron');
   await expect(page.getByText('No products match; clear filters')).toBeVisible();
   await captureScreen(page, 'products/search-no-match');
+});
+
+test('search, empty catalog', async ({ openApp }) => {
+  const json = { results: [], totalCount: 0, page: 1 };
+  const page = await openApp('customer', '/products', {
+    beforeLoad: (app) =>
+      app.route(
+        (url) => url.origin === API_URL && url.pathname === '/products',
+        (route) => route.fulfill({ json }),
+      ),
+  });
+  await expect(page.getByText('No products yet')).toBeVisible();
+  await captureScreen(page, 'products/search-empty');
+});
+
+test('picker, content and no match', async ({ openApp }) => {
+  const page = await openApp('customer', '/inquiries/new');
+  await page.getByRole('button', { name: /^Product,/ }).click();
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await captureScreen(page, 'products/picker');
+
+  await page.getByRole('searchbox').fill('saffron');
+  await expect(page.getByRole('radio')).toHaveCount(0);
+  await captureScreen(page, 'products/picker-no-match');
 });
 
 test('detail, content, busy and offline', async ({ openApp, company }) => {

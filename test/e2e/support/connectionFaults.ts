@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
 import { connect, createServer, type AddressInfo } from 'node:net';
 import type { Page, Route } from '@playwright/test';
 
@@ -41,4 +42,26 @@ export async function cutNextUpload(page: Page, apiPath: string) {
   await once(proxy.listen(0, hostname), 'listening');
   const url = `http://${hostname}:${(proxy.address() as AddressInfo).port}${apiPath}`;
   await routeNextPost(page, apiPath, (route) => route.continue({ url }));
+}
+
+/**
+ * Answers GET requests to `apiPath` with the first half of the server's response, through a proxy
+ * that keeps the connection open. The result closes it, as the loss of the network does.
+ */
+export async function stallDownloads(page: Page, apiPath: string) {
+  const proxy = createHttpServer(async (request, response) => {
+    const { authorization = '', origin = '' } = request.headers;
+    const upstream = await page.request.get(API_URL + apiPath, {
+      headers: { authorization, origin },
+    });
+    const body = await upstream.body();
+    response.writeHead(upstream.status(), upstream.headers());
+    response.write(body.subarray(0, body.length / 2));
+  });
+  const { hostname } = new URL(API_URL);
+  page.once('close', () => proxy.close());
+  await once(proxy.listen(0, hostname), 'listening');
+  const url = `http://${hostname}:${(proxy.address() as AddressInfo).port}${apiPath}`;
+  await page.route(API_URL + apiPath, (route) => route.continue({ url }));
+  return () => proxy.closeAllConnections();
 }

@@ -7,6 +7,12 @@ import type { ControlClient, TestCompany } from './controlClient';
 
 type Inquiry = Schemas['InquiryDetail'];
 
+export interface PickedTestFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
 export function createInquiry(api: ApiClient, fields: Partial<Schemas['NewInquiryRequest']> = {}) {
   return api.post<Inquiry>('/inquiries', {
     clientId: randomUUID(),
@@ -61,7 +67,7 @@ export async function fillInquiry(page: Page, subject: string, body: string) {
 export async function pickFiles(
   page: Page,
   buttonName: string,
-  files: ReturnType<typeof createPdfFile>[] | string[],
+  files: PickedTestFile[] | string[],
 ) {
   const chooser = page.waitForEvent('filechooser');
   await getButton(page, buttonName).click();
