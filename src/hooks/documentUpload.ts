@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { PickedFile } from '../adapters/filePicker';
 import { useServices } from '../context/ServicesContext';
 import { uploadFile } from '../services/files/uploadFile';
-import { invalidateResource } from '../services/query/invalidateResource';
+import { refreshOrder } from '../services/query/orderCache';
 import type { ShippingDocument } from '../types/orders';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 
@@ -40,7 +40,7 @@ export function useDocumentUpload(orderId: string): DocumentUpload {
         signal: abortController.current.signal,
       });
     },
-    onSuccess: () => invalidateResource(services.queryClient, 'order'),
+    onSuccess: () => refreshOrder(services.queryClient, orderId),
   });
 
   return {

@@ -14,7 +14,12 @@ import {
   withdrawDocument,
 } from '../services/api/orders';
 import { invalidateResource } from '../services/query/invalidateResource';
-import { findOrderSummary, orderKeys, storeOrder } from '../services/query/orderCache';
+import {
+  findOrderSummary,
+  orderKeys,
+  refreshOrder,
+  storeOrder,
+} from '../services/query/orderCache';
 import type {
   OrderDetail,
   OrderEtaChange,
@@ -90,9 +95,7 @@ function useOrderAction(
     onSuccess() {
       // Shown here because the refetch can unmount the row that submitted the write.
       showSuccessToast(successMessage);
-      invalidateResource(queryClient, 'order');
-      const queryKey = orderKeys.detail(orderId);
-      return queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
+      return refreshOrder(queryClient, orderId);
     },
   });
 }

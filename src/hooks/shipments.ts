@@ -9,7 +9,7 @@ import {
   type ShipmentRequest,
   type Tracking,
 } from '../services/api/shipments';
-import { invalidateResource } from '../services/query/invalidateResource';
+import { refreshOrder } from '../services/query/orderCache';
 import type { Shipment } from '../types/orders';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 
@@ -42,6 +42,7 @@ export function useSaveShipment(
     mutationFn: (request: ShipmentRequest) =>
       shipmentId ? correctShipment(api, shipmentId, request) : addShipment(api, orderId, request),
     errorDisplay: 'toast',
-    onSuccess: () => invalidateResource(queryClient, 'order'),
+    // Awaited, because the next shipment's default quantities are computed from the cached order.
+    onSuccess: () => refreshOrder(queryClient, orderId),
   });
 }

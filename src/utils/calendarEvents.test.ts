@@ -3,7 +3,12 @@ import {
   createMeetingEvent,
   toInstant,
 } from '../../test/support/calendarFactories';
-import { getMeetingDates, groupEventsByDate, isOnlineLocation } from './calendarEvents';
+import {
+  getMeetingDates,
+  groupEventsByDate,
+  isOnlineLocation,
+  joinTimeRange,
+} from './calendarEvents';
 
 test.each([
   ['2027-01-14T10:00', '2027-01-14T11:00', ['2027-01-14']],
@@ -22,6 +27,15 @@ test("groupEventsByDate puts a day's deliveries before its meetings", () => {
   const eventsByDate = groupEventsByDate([meeting, delivery]);
 
   expect([...eventsByDate]).toEqual([['2027-01-14', [delivery, meeting]]]);
+});
+
+test.each([
+  ['2:00 PM', '2:45 PM', '2:00–2:45 PM'],
+  ['11:00 AM', '1:00 PM', '11:00 AM–1:00 PM'],
+  ['14:00', '14:45', '14:00–14:45'],
+  ['오후 2:00', '오후 2:45', '오후 2:00–오후 2:45'],
+])('joinTimeRange(%s, %s) is "%s"', (startTime, endTime, expected) => {
+  expect(joinTimeRange(startTime, endTime)).toBe(expected);
 });
 
 test.each([

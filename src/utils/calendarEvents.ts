@@ -26,7 +26,9 @@ export function groupEventsByDate(events: CalendarEvent[]): Map<string, Calendar
   const eventsByDate = new Map<string, CalendarEvent[]>();
   for (const event of [...deliveries, ...meetings]) {
     for (const date of getEventDates(event)) {
-      eventsByDate.set(date, [...(eventsByDate.get(date) ?? []), event]);
+      const dayEvents = eventsByDate.get(date) ?? [];
+      dayEvents.push(event);
+      eventsByDate.set(date, dayEvents);
     }
   }
   return eventsByDate;
@@ -41,6 +43,13 @@ function formatAbsoluteDateTime(instant: string): string {
   return t('common.dates.dateTime', { date: formatDate(instant), time: formatTime(instant) });
 }
 
+/** States a suffix that both times share only once: "2:00–2:45 PM". */
+export function joinTimeRange(startTime: string, endTime: string): string {
+  const [suffix] = /\s\D+$/.exec(endTime) ?? [];
+  const start = suffix && startTime.endsWith(suffix) ? startTime.replace(suffix, '') : startTime;
+  return t('calendar.timeRange', { start, end: endTime });
+}
+
 /** "10:00–11:00", or "11 Jan, 22:00 – 12 Jan, 02:00" for a meeting that covers several days. */
 export function formatMeetingTime(period: MeetingPeriod): string {
   const { startAt, endAt } = period;
@@ -49,5 +58,5 @@ export function formatMeetingTime(period: MeetingPeriod): string {
         start: formatAbsoluteDateTime(startAt),
         end: formatAbsoluteDateTime(endAt),
       })
-    : t('calendar.timeRange', { start: formatTime(startAt), end: formatTime(endAt) });
+    : joinTimeRange(formatTime(startAt), formatTime(endAt));
 }

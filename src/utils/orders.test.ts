@@ -18,7 +18,7 @@ test.each([
 test.each([
   [null, 0, 'No items'],
   ['Pectin', 1, 'Pectin'],
-  ['Pectin', 3, 'Pectin + 2 more'],
+  ['Pectin', 3, 'Pectin +\u00a02\u00a0more'],
 ])('formatProductSummary of %s with %d lines is "%s"', (firstProductName, lineCount, expected) => {
   expect(formatProductSummary({ firstProductName, lineCount })).toBe(expected);
 });

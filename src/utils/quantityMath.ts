@@ -25,3 +25,9 @@ export function getExcessQuantity(quantity: string, limit: string): string | nul
   const difference = convertToScaledInteger(quantity, scale) - convertToScaledInteger(limit, scale);
   return difference > 0n ? formatScaledInteger(difference, scale) : null;
 }
+
+/** Compares values, so "12.5" equals "12.500". */
+export function isSameQuantity(first: string, second: string): boolean {
+  const scale = Math.max(getScale(first), getScale(second));
+  return convertToScaledInteger(first, scale) === convertToScaledInteger(second, scale);
+}

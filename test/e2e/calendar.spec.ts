@@ -41,7 +41,9 @@ for (const { timezoneId, utcOffset } of TIME_ZONES) {
 
       await getCalendarDay(page, date).click();
 
-      await expect(page.getByRole('button', { name: /Quality review 11:30\sPM/ })).toBeVisible();
+      await expect(
+        page.getByRole('button', { name: /Quality review 11:30–11:55\sPM/ }),
+      ).toBeVisible();
       await expect(page.getByRole('radio', { name: /1 meeting$/ })).toHaveCount(1);
     });
   });

@@ -28,7 +28,7 @@ test("acceptance 11: a meeting created for tomorrow shows on tomorrow's date", a
 
   await expect(getCalendarDay(page, tomorrow)).toHaveAccessibleName(/1 meeting$/);
   await expect(
-    page.getByRole('button', { name: /Starch trial review 2:00\sPM–3:00\sPM/ }),
+    page.getByRole('button', { name: /Starch trial review 2:00–3:00\sPM/ }),
   ).toBeVisible();
 });
 

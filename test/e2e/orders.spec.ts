@@ -82,6 +82,16 @@ test('a Dashboard tile clears the filters of an earlier visit', async ({
   await expect(getOrderRow(page, order.number)).toBeVisible();
 });
 
+test('"All orders" clears the filters of an earlier visit', async ({ openApp }) => {
+  const page = await openApp('customer', '/orders');
+  await page.getByRole('radio', { name: 'Delivered' }).click();
+  await page.getByRole('tab', { name: /Dashboard/ }).click();
+
+  await page.getByRole('button', { name: 'All orders' }).click();
+
+  await expect(page.getByRole('radio', { name: 'All', exact: true })).toBeChecked();
+});
+
 test('switching tabs keeps the search', async ({ openApp }) => {
   const page = await openApp('customer', '/orders?filter=open');
   await page.getByRole('searchbox').fill('starch');

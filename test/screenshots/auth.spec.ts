@@ -1,4 +1,12 @@
-import { captureScreen, expect, failRequests, goOffline, holdRequests, test } from './support';
+import {
+  captureScreen,
+  expect,
+  failRequests,
+  goOffline,
+  holdRequests,
+  signInWithForm,
+  test,
+} from './support';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -35,4 +43,22 @@ test.describe('with credentials entered', () => {
 
     await captureScreen(page, 'auth/sign-in-offline');
   });
+});
+
+test('forgot password', async ({ page }) => {
+  await page.getByRole('button', { name: 'Forgot password?' }).click();
+  await expect(page.getByText('Forgot your password?')).toBeVisible();
+  await captureScreen(page, 'auth/forgot-password');
+
+  await page.getByRole('textbox', { name: 'Email' }).last().fill('buyer@bakery.example');
+  await page.getByRole('button', { name: 'Send reset link' }).click();
+  await expect(page.getByText('Check your email')).toBeVisible();
+  await captureScreen(page, 'auth/forgot-password-sent');
+});
+
+test('administrator', async ({ page }) => {
+  await signInWithForm(page, 'admin');
+  await expect(page.getByText('Administration is on the web')).toBeVisible();
+
+  await captureScreen(page, 'auth/administrator');
 });

@@ -70,6 +70,16 @@ test.each([
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
 
+test('a day with 300 events mounts only the first rows', async () => {
+  await renderCalendar(
+    Array.from({ length: 300 }, (_, index) => createDeliveryEvent({ id: `shipment-${index}` })),
+  );
+
+  await selectDay(/January 14/);
+
+  expect(screen.getAllByText('SO-1042 arrives').length).toBeLessThan(100);
+});
+
 test('an empty day leads to the next day with events', async () => {
   await renderCalendar([createMeetingEvent()]);
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CardList } from '../../components/CardList';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../../constants/theme';
@@ -17,7 +17,7 @@ import { useCurrentUser } from '../../hooks/me';
 import { t } from '../../i18n';
 import { groupEventsByDate } from '../../utils/calendarEvents';
 import { toCalendarDate } from '../../utils/dates';
-import { DayEvents } from './DayEvents';
+import { buildDaySection } from './daySection';
 import { MonthPanel } from './MonthPanel';
 import { getMonthStart } from './months';
 
@@ -62,21 +62,23 @@ export function CalendarScreen(): ReactElement {
           </>
         }
       />
-      <ScrollBody
-        hero={<MonthPanel {...selection} />}
+      <CardList
+        header={
+          <>
+            <MonthPanel {...selection} />
+            {/* The states are below the grid, so that a banner or an error never moves the days. */}
+            <QueryView query={query} skeleton="rows">
+              {() => null}
+            </QueryView>
+          </>
+        }
+        sections={query.data ? [buildDaySection(selection)] : []}
         refreshControl={refreshControl}
-        contentContainerStyle={styles.content}
-      >
-        {/* Below the grid, so that a month's banner or error never moves the days. */}
-        <QueryView query={query} skeleton="rows">
-          {() => <DayEvents {...selection} />}
-        </QueryView>
-      </ScrollBody>
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   today: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xs },
-  content: { gap: 0, padding: 0, paddingBottom: 0 },
 });

@@ -7,10 +7,10 @@ import { Touchable } from '../../components/Touchable';
 import { colors, COMPACT_MAX_FONT_SCALE, radii, type ColorName } from '../../constants/theme';
 import { t } from '../../i18n';
 import { formatWeekdayDate } from '../../utils/dates';
-import { DOT_SIZE, EventDot } from './EventDot';
+import { EventDot } from './EventDot';
 
-export const DAY_CELL_HEIGHT = 48;
-const CIRCLE_SIZE = 32;
+export const DAY_CELL_HEIGHT = 46;
+const CIRCLE_SIZE = 42;
 
 export type DayMarking = NonNullable<CalendarProps['markedDates']>[string];
 
@@ -55,18 +55,18 @@ export function DayCell({ date, state, marking, onPress }: DayCellProps): ReactE
         >
           {date.day}
         </Text>
-      </View>
-      <View style={styles.dots}>
-        {marking?.dots?.map(({ key, color }) => (
-          <EventDot key={key} color={color} />
-        ))}
+        <View style={styles.dots}>
+          {marking?.dots?.map(({ key, color }) => (
+            <EventDot key={key} color={isSelected ? colors.onAccent : color} />
+          ))}
+        </View>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { height: DAY_CELL_HEIGHT, alignSelf: 'stretch', alignItems: 'center', gap: 1 },
+  cell: { height: DAY_CELL_HEIGHT, alignSelf: 'stretch', alignItems: 'center' },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
   today: { backgroundColor: colors.accentTint },
   selected: { backgroundColor: colors.accent },
   number: { fontSize: 16 },
-  dots: { height: DOT_SIZE, flexDirection: 'row', gap: 3 },
+  // Inside the circle, so that the dots are far closer to their own number than to the next week's.
+  dots: { position: 'absolute', bottom: 5, flexDirection: 'row', gap: 3 },
 });

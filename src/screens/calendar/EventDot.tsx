@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../constants/theme';
 import type { CalendarEvent } from '../../types/calendar';
 
-export const DOT_SIZE = 6;
+const DOT_SIZE = 6;
 export const EVENT_TYPES: CalendarEvent['type'][] = ['delivery', 'meeting'];
 export const DOT_COLORS = { delivery: colors.accent, meeting: colors.amber };
 

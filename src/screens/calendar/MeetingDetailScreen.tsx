@@ -4,6 +4,7 @@ import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { Text } from '../../components/Text';
 import { QueryView } from '../../containers/QueryView';
 import { StackHeader } from '../../containers/StackHeader';
 import { useRefreshControl } from '../../containers/useRefreshControl';
@@ -13,9 +14,9 @@ import { t } from '../../i18n';
 import type { RootScreenProps } from '../../types/navigation';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { CancelMeetingButton } from './CancelMeetingButton';
-import { MeetingContactSection } from './MeetingContactSection';
 import { MeetingDetailsSection } from './MeetingDetailsSection';
 import { MeetingHero } from './MeetingHero';
+import { MeetingParticipants } from './MeetingParticipants';
 
 export function MeetingDetailScreen({
   navigation,
@@ -34,7 +35,8 @@ export function MeetingDetailScreen({
           <>
             <ScrollBody hero={<MeetingHero meeting={meeting} />} refreshControl={refreshControl}>
               <MeetingDetailsSection meeting={meeting} />
-              <MeetingContactSection meeting={meeting} />
+              <MeetingParticipants meeting={meeting} />
+              <Text variant="caption">{t('calendar.meeting.timeZoneHint')}</Text>
               {isManager && !meeting.cancelledAt && <CancelMeetingButton meeting={meeting} />}
             </ScrollBody>
             {!meeting.cancelledAt && (

@@ -11,7 +11,9 @@ import { t } from '../../i18n';
 import type { Meeting } from '../../types/calendar';
 import { formatMeetingTime, getMeetingDates, isOnlineLocation } from '../../utils/calendarEvents';
 import { formatTime, formatWeekdayDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/format';
 import { showErrorToast } from '../../utils/toast';
+import { formatDuration } from './meetingText';
 
 function DateRow({ date, subtitle }: { date: string; subtitle: string }): ReactElement {
   return (
@@ -51,7 +53,7 @@ export function MeetingDetailsSection({ meeting }: { meeting: Meeting }): ReactE
           subtitle={
             isMultiDay
               ? t('calendar.meeting.starts', { time: formatTime(startAt) })
-              : formatMeetingTime(meeting)
+              : joinDetails(formatMeetingTime(meeting), formatDuration(meeting))
           }
         />
         {isMultiDay && (

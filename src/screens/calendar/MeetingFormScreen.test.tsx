@@ -3,6 +3,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/support/apiStub';
 import { createMeeting, setUpFixedDate, toInstant } from '../../../test/support/calendarFactories';
 import { createManager } from '../../../test/support/factories';
+import { pressButton } from '../../../test/support/formActions';
 import { renderScreen } from '../../../test/support/render';
 import { MeetingFormScreen } from './MeetingFormScreen';
 
@@ -13,17 +14,13 @@ async function renderForm(params: object = { date: '2027-01-14' }, user = create
     user,
     params,
     routes: {
-      'POST /meetings': createMeeting(),
+      'POST /meetings': createMeeting({ title: 'Starch trial', location: '' }),
       'GET /meetings/meeting-1': createMeeting(),
       'PATCH /meetings/meeting-1': createMeeting(),
     },
   });
   await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Starch trial');
   return context;
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 async function pickDateTime(name: RegExp, date: Date) {
@@ -68,6 +65,18 @@ test('a second attempt repeats the clientId', async () => {
   await waitFor(() => expect(api.getRequests('POST /meetings')).toHaveLength(2));
   const [firstRequest, secondRequest] = api.getRequests('POST /meetings');
   expect(secondRequest?.body).toEqual(firstRequest?.body);
+});
+
+test('applies the current values to the meeting of a repeated clientId', async () => {
+  const { api } = await renderForm();
+  api.setRoutes({ 'POST /meetings': createMeeting({ title: 'Earlier title', location: '' }) });
+
+  await pressButton('Schedule meeting');
+
+  await screen.findByText('Meeting scheduled');
+  expect(api.getRequests('PATCH /meetings/meeting-1')[0]?.body).toMatchObject({
+    title: 'Starch trial',
+  });
 });
 
 test('a manager of several companies must choose one', async () => {

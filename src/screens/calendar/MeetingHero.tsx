@@ -2,13 +2,14 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HeroTitle } from '../../components/HeroTitle';
 import { Panel } from '../../components/Panel';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import type { Meeting } from '../../types/calendar';
+import { formatUpcomingStart } from './meetingText';
 
-const MAX_HERO_TITLE_LENGTH = 40;
 const TONE_BY_STATE = {
   upcoming: 'blue',
   ongoing: 'green',
@@ -28,14 +29,15 @@ export function MeetingHero({ meeting }: { meeting: Meeting }): ReactElement {
   return (
     <Panel>
       <Pill label={t(`calendar.meeting.states.${state}`)} tone={TONE_BY_STATE[state]} />
-      <Text
-        role="heading"
-        variant={title.length > MAX_HERO_TITLE_LENGTH ? 'title' : 'hero'}
+      <HeroTitle
         color={cancelledAt ? 'textSecondary' : 'text'}
         style={!!cancelledAt && styles.cancelled}
       >
         {title}
-      </Text>
+      </HeroTitle>
+      {state === 'upcoming' && (
+        <Text color="textSecondary">{formatUpcomingStart(meeting.startAt)}</Text>
+      )}
     </Panel>
   );
 }

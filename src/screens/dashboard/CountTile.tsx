@@ -15,7 +15,8 @@ const MIN_LONG_COUNT = 1000;
 interface CountTileProps extends LabeledAction {
   icon: IconName;
   tone: Tone;
-  count: number;
+  /** Undefined while it loads. */
+  count: number | undefined;
 }
 
 export function CountTile({ label, onPress, icon, tone, count }: CountTileProps): ReactElement {
@@ -23,20 +24,28 @@ export function CountTile({ label, onPress, icon, tone, count }: CountTileProps)
   return (
     <Touchable
       feedback="highlight"
-      aria-label={t('dashboard.tiles.accessibilityLabel', { label, value: count })}
+      aria-label={
+        count === undefined
+          ? label
+          : t('dashboard.tiles.accessibilityLabel', { label, value: count })
+      }
       onPress={() => void onPress()}
       style={[styles.tile, hasLargeText && styles.fullWidth]}
     >
       <View style={styles.summary}>
         <IconBadge icon={icon} tone={tone} size={36} />
-        <Text
-          variant={count < MIN_LONG_COUNT ? 'hero' : 'header'}
-          color={count === 0 ? 'textSecondary' : 'text'}
-          isTabular
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
-          {count}
-        </Text>
+        {count === undefined ? (
+          <View style={styles.placeholder} />
+        ) : (
+          <Text
+            variant={count < MIN_LONG_COUNT ? 'hero' : 'header'}
+            color={count === 0 ? 'textSecondary' : 'text'}
+            isTabular
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {count}
+          </Text>
+        )}
       </View>
       <Text variant="bodyStrong">{label}</Text>
     </Touchable>
@@ -56,6 +65,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   fullWidth: { flexBasis: '100%' },
+  placeholder: { width: 32, height: 24, borderRadius: radii.tag, backgroundColor: colors.border },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,7 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
+import { NO_RESPONSE } from '../../../test/support/apiStub';
 import {
   createDashboard,
   createDeliveryEvent,
@@ -8,7 +9,13 @@ import {
   setUpFixedDate,
   toInstant,
 } from '../../../test/support/calendarFactories';
-import { createOrderEvent, createShippingDocument } from '../../../test/support/orderFactories';
+import { createPage } from '../../../test/support/factories';
+import { createInquiry } from '../../../test/support/inquiryFactories';
+import {
+  createOrder,
+  createOrderEvent,
+  createShippingDocument,
+} from '../../../test/support/orderFactories';
 import { renderScreen } from '../../../test/support/render';
 import type { Dashboard } from '../../services/api/dashboard';
 import { invalidateResource } from '../../services/query/invalidateResource';
@@ -16,11 +23,17 @@ import { DashboardScreen } from './DashboardScreen';
 
 setUpFixedDate();
 
-async function renderDashboard(overrides: Partial<Dashboard> = {}) {
+async function renderDashboard(overrides: Partial<Dashboard> = {}, routes = {}) {
   const context = await renderScreen(DashboardScreen, {
-    routes: { 'GET /dashboard': createDashboard(overrides) },
+    routes: {
+      'GET /dashboard': createDashboard(overrides),
+      'GET /orders': createPage([]),
+      'GET /inquiries': createPage([]),
+      ...routes,
+    },
   });
   await screen.findByText('Coming up');
+  await waitFor(() => expect(context.services.queryClient.isFetching()).toBe(0));
   return context;
 }
 
@@ -70,15 +83,36 @@ test.each([
 ])('the prompt "%s" opens %s', async (prompt, expectedScreen, expectedParams) => {
   const { onNavigate } = await renderDashboard();
 
-  await fireEventAsync.press(screen.getByText(prompt));
+  await fireEventAsync.press(await screen.findByText(prompt));
 
   expect(onNavigate).toHaveBeenCalledWith(expectedScreen, expectedParams);
 });
 
-test('shows "No updates yet" when open orders have no changes', async () => {
-  await renderDashboard({ openOrderCount: 1 });
+test('shows "No updates yet" for a customer whose orders are closed and have no history', async () => {
+  await renderDashboard({}, { 'GET /orders': createPage([createOrder({ status: 'delivered' })]) });
+  await screen.findByText('No inquiries — ask a question');
 
   expect(screen.getByText('No updates yet')).toBeOnTheScreen();
+});
+
+test('omits the inquiry prompt for a customer whose inquiries are closed', async () => {
+  await renderDashboard(
+    {},
+    { 'GET /inquiries': createPage([createInquiry({ status: 'closed' })]) },
+  );
+  await screen.findByText('No orders yet');
+
+  expect(screen.queryByText('No inquiries — ask a question')).toBeNull();
+});
+
+test('a tile opens its list while the counts load', async () => {
+  const { onNavigate } = await renderScreen(DashboardScreen, {
+    routes: { 'GET /dashboard': () => NO_RESPONSE },
+  });
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'In transit' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Orders', { filter: 'in_transit' });
 });
 
 test.each([
@@ -102,6 +136,16 @@ test('dates a meeting that began on an earlier day today', async () => {
   });
 
   expect(screen.getByText('10')).toBeOnTheScreen();
+});
+
+test('the age of an update advances while the Dashboard stays open', async () => {
+  await renderDashboard({
+    latestChanges: [createOrderEvent({ at: toInstant('2027-01-10T12:00') })],
+  });
+
+  await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
+
+  expect(screen.getByText('5 minutes ago')).toBeOnTheScreen();
 });
 
 test('offers Download on a new document', async () => {

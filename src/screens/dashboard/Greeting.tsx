@@ -10,13 +10,13 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
-export function Greeting(): ReactElement {
+export function Greeting({ hour }: { hour: number }): ReactElement {
   const { name, company } = useCurrentUser();
   const [firstName] = name.trim().split(/\s+/);
   return (
     <View>
       <Text role="heading" variant="title">
-        {t(`dashboard.greeting.${getDayPeriod(new Date().getHours())}`, { name: firstName })}
+        {t(`dashboard.greeting.${getDayPeriod(hour)}`, { name: firstName })}
       </Text>
       <Text color="textSecondary">{company?.name}</Text>
     </View>

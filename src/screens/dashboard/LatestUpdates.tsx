@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { Group } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { t } from '../../i18n';
-import type { Dashboard } from '../../services/api/dashboard';
+import type { OrderEvent } from '../../types/orders';
 import { NoUpdatesPrompts } from './NoUpdatesPrompts';
 import { UpdateRow } from './UpdateRow';
 import { useDashboardNavigation } from './useDashboardNavigation';
 
-export function LatestUpdates({ dashboard }: { dashboard: Dashboard }): ReactElement {
+export function LatestUpdates({ events }: { events: OrderEvent[] }): ReactElement {
   const navigation = useDashboardNavigation();
   const title = t('dashboard.updates.title');
 
-  if (dashboard.latestChanges.length === 0) {
+  if (events.length === 0) {
     return (
       <Section title={title}>
-        <NoUpdatesPrompts dashboard={dashboard} />
+        <NoUpdatesPrompts />
       </Section>
     );
   }
@@ -24,11 +24,12 @@ export function LatestUpdates({ dashboard }: { dashboard: Dashboard }): ReactEle
       title={title}
       action={{
         label: t('dashboard.updates.allOrders'),
-        onPress: () => navigation.navigate('Orders'),
+        // A new params object clears the list's filters.
+        onPress: () => navigation.navigate('Orders', {}),
       }}
     >
       <Group>
-        {dashboard.latestChanges.map((event) => (
+        {events.map((event) => (
           <UpdateRow key={event.id} event={event} />
         ))}
       </Group>

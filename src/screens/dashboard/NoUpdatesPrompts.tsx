@@ -3,34 +3,35 @@ import type { ReactElement } from 'react';
 import { Group } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
+import { useInquiries } from '../../hooks/inquiries';
+import { useOrders } from '../../hooks/orders';
 import { t } from '../../i18n';
-import type { Dashboard } from '../../services/api/dashboard';
 import { useDashboardNavigation } from './useDashboardNavigation';
 
-export function NoUpdatesPrompts({ dashboard }: { dashboard: Dashboard }): ReactElement {
+/** Reads the lists, because the Dashboard's counts leave out closed orders and inquiries. */
+export function NoUpdatesPrompts(): ReactElement {
   const navigation = useDashboardNavigation();
+  const hasNoOrders = useOrders().data?.length === 0;
+  const hasNoInquiries = useInquiries({}).data?.length === 0;
 
-  if (dashboard.openOrderCount > 0) {
-    return (
-      <Group>
+  return (
+    <Group>
+      {hasNoOrders ? (
+        <ListRow
+          left={<IconBadge icon="cube-outline" />}
+          title={t('dashboard.updates.noOrdersTitle')}
+          subtitle={t('dashboard.updates.noOrdersHint')}
+          onPress={() => navigation.navigate('Products')}
+        />
+      ) : (
         <ListRow
           left={<IconBadge icon="notifications-outline" tone="neutral" />}
           title={t('dashboard.updates.emptyTitle')}
           subtitle={t('dashboard.updates.emptyHint')}
-          onPress={() => navigation.navigate('Orders', { filter: 'open' })}
+          onPress={() => navigation.navigate('Orders', {})}
         />
-      </Group>
-    );
-  }
-  return (
-    <Group>
-      <ListRow
-        left={<IconBadge icon="cube-outline" />}
-        title={t('dashboard.updates.noOrdersTitle')}
-        subtitle={t('dashboard.updates.noOrdersHint')}
-        onPress={() => navigation.navigate('Products')}
-      />
-      {dashboard.openInquiryCount === 0 && (
+      )}
+      {hasNoInquiries && (
         <ListRow
           left={<IconBadge icon="help-circle-outline" tone="orange" />}
           title={t('dashboard.updates.noInquiriesTitle')}

@@ -35,6 +35,7 @@ test.each([
   [null, 'ST-2140 · Not shipped yet'],
   ['5.25', 'ST-2140 · 5.25 of 12.500 shipped'],
   ['12.500', 'ST-2140 · All shipped'],
+  ['12.5', 'ST-2140 · All shipped'],
 ])('shows a shipped quantity of %s as "%s"', async (shippedQuantity, expected) => {
   await renderOrder({
     lines: [createOrderLine({ shippedQuantity })],

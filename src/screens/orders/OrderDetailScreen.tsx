@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { ActionBar } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { QueryView } from '../../containers/QueryView';
 import { StackHeader } from '../../containers/StackHeader';
@@ -11,35 +9,18 @@ import { useCachedOrderSummary, useOrder } from '../../hooks/orders';
 import { t } from '../../i18n';
 import { hasErrorStatus } from '../../services/api/apiError';
 import type { RootScreenProps } from '../../types/navigation';
+import { CustomerActions } from './detail/CustomerActions';
 import { OrderHero } from './detail/OrderHero';
 import { OrderSections } from './detail/OrderSections';
 import { ManagerActions } from './manage/ManagerActions';
 
-export function OrderDetailScreen({
-  navigation,
-  route,
-}: RootScreenProps<'OrderDetail'>): ReactElement {
+export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>): ReactElement {
   const { orderId } = route.params;
   const isManager = useCurrentUser().role === 'manager';
   const query = useOrder(orderId);
   const refreshControl = useRefreshControl(query);
   const cachedSummary = useCachedOrderSummary(orderId);
   const summary = hasErrorStatus(query.error, 403, 404) ? undefined : (query.data ?? cachedSummary);
-
-  const customerActions = (
-    <ActionBar>
-      <Button
-        variant="secondary"
-        label={t('orders.detail.reportProblem')}
-        onPress={() => navigation.navigate('NewInquiry', { type: 'cc', orderId })}
-      />
-      <Button
-        variant="secondary"
-        label={t('orders.detail.reorder')}
-        onPress={() => navigation.navigate('OrderForm', { sourceOrderId: orderId })}
-      />
-    </ActionBar>
-  );
 
   return (
     <Screen>
@@ -52,10 +33,11 @@ export function OrderDetailScreen({
         {(order) => (
           <>
             <OrderSections order={order} isManager={isManager} refreshControl={refreshControl} />
-            {isManager ? <ManagerActions order={order} /> : customerActions}
+            {isManager && <ManagerActions order={order} />}
           </>
         )}
       </QueryView>
+      {summary && !isManager && <CustomerActions orderId={orderId} />}
     </Screen>
   );
 }

@@ -1,6 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createCreatedResponse, createErrorResponse } from '../../../test/support/apiStub';
+import {
+  createCreatedResponse,
+  createErrorResponse,
+  NO_RESPONSE,
+} from '../../../test/support/apiStub';
 import { createManager } from '../../../test/support/factories';
 import { enterText, pressButton } from '../../../test/support/formActions';
 import {
@@ -87,6 +91,17 @@ test('saves a confirmed excess', async () => {
 
   await screen.findByText('Shipment added');
   expect(getBodies(ADD_ROUTE)).toMatchObject([{ lines: [{ quantity: '8' }] }]);
+});
+
+test('stays open until the order has been refetched', async () => {
+  const { api } = await renderForm();
+  await screen.findByLabelText(QUANTITY);
+  api.setRoutes({ 'GET /orders/order-1': () => NO_RESPONSE });
+
+  await pressButton('Save shipment');
+
+  await waitFor(() => expect(api.getRequests('GET /orders/order-1')).toHaveLength(2));
+  expect(screen.getByRole('button', { name: 'Save shipment' })).toBeBusy();
 });
 
 test('corrects a shipment without asking about its stored excess', async () => {

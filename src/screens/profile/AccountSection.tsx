@@ -5,10 +5,10 @@ import { Group } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { colors } from '../../constants/theme';
+import { confirmAndSubmit } from '../../containers/confirmAndSubmit';
 import { useCreateDeletionRequest, useOpenDeletionRequest } from '../../hooks/deletionRequests';
 import { useSignOut } from '../../hooks/session';
 import { t } from '../../i18n';
-import { checkOnline } from '../../services/networkToasts';
 import { formatDate } from '../../utils/dates';
 import { showConfirmDialog } from '../../utils/dialog';
 import { showSuccessToast } from '../../utils/toast';
@@ -17,19 +17,12 @@ function DeletionRequestRow(): ReactElement {
   const { data: openRequest } = useOpenDeletionRequest();
   const createRequest = useCreateDeletionRequest();
 
-  async function confirmDeletionRequest(): Promise<void> {
-    if (createRequest.isPending || !checkOnline()) return;
-    const isConfirmed = await showConfirmDialog({
-      title: t('profile.deletion.confirmTitle'),
-      message: t('profile.deletion.confirmMessage'),
-      confirmLabel: t('profile.deletion.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    createRequest.submit(undefined, {
-      onSuccess: () => showSuccessToast(t('profile.deletion.sent')),
-    });
-  }
+  const dialog = {
+    title: t('profile.deletion.confirmTitle'),
+    message: t('profile.deletion.confirmMessage'),
+    confirmLabel: t('profile.deletion.confirm'),
+    isDestructive: true,
+  };
 
   if (openRequest) {
     return (
@@ -45,7 +38,9 @@ function DeletionRequestRow(): ReactElement {
       icon="trash-outline"
       title={t('profile.deletion.request')}
       right={createRequest.isPending && <ActivityIndicator aria-hidden color={colors.accent} />}
-      onPress={confirmDeletionRequest}
+      onPress={() =>
+        confirmAndSubmit(createRequest, dialog, () => showSuccessToast(t('profile.deletion.sent')))
+      }
     />
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Group } from '../../components/Card';
+import { ContactRow } from '../../components/ContactRow';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { t } from '../../i18n';
 import type { Me } from '../../types/api';
-import { ContactRow } from './ContactRow';
 
 interface CompaniesSectionProps {
   companies: Me['managedCompanies'];

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Group } from '../../components/Card';
+import { ContactRow } from '../../components/ContactRow';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { t } from '../../i18n';
 import type { Me } from '../../types/api';
-import { ContactRow } from './ContactRow';
+import { formatEmail } from './formatEmail';
 
 interface ManagerSectionProps {
   manager: Me['manager'];
@@ -18,7 +19,11 @@ export function ManagerSection({ manager, onOpenChat }: ManagerSectionProps): Re
     <Section title={t('profile.manager.title')}>
       <Group>
         {manager ? (
-          <ContactRow name={manager.name} email={manager.email} onOpenChat={onOpenChat} />
+          <ContactRow
+            name={manager.name}
+            subtitle={formatEmail(manager.email)}
+            onOpenChat={onOpenChat}
+          />
         ) : (
           <ListRow
             left={<IconBadge icon="person-outline" tone="neutral" />}

@@ -3,6 +3,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createMemoryAdapters } from '../../../test/adapters';
 import { createErrorResponse, NO_RESPONSE } from '../../../test/support/apiStub';
 import { createManager, createPage } from '../../../test/support/factories';
+import { pressButton } from '../../../test/support/formActions';
 import { renderScreen } from '../../../test/support/render';
 import type { TestServicesOptions } from '../../../test/support/testServices';
 import { ProfileScreen } from './ProfileScreen';
@@ -14,10 +15,6 @@ function renderProfile({ routes, ...options }: TestServicesOptions = {}) {
     ...options,
     routes: { 'GET /deletion-requests': createPage([]), ...routes },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 const getOrdersSwitch = () => screen.getByRole('switch', { name: 'Orders and deliveries' });

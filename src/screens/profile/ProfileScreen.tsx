@@ -18,6 +18,7 @@ import { t } from '../../i18n';
 import type { RootScreenProps } from '../../types/navigation';
 import { AccountSection } from './AccountSection';
 import { CompaniesSection } from './CompaniesSection';
+import { formatEmail } from './formatEmail';
 import { ManagerSection } from './ManagerSection';
 import { NotificationsSection } from './NotificationsSection';
 
@@ -32,7 +33,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>): React
       <Avatar name={user.name} size={56} />
       <View style={styles.identity}>
         <Text variant="title">{user.name}</Text>
-        <Text variant="caption">{user.email}</Text>
+        <Text variant="caption">{formatEmail(user.email)}</Text>
         <Text variant="captionStrong">{user.company?.name ?? t('profile.manager.title')}</Text>
       </View>
     </Panel>

@@ -8,6 +8,7 @@ import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { VehicleBadge } from '../../components/VehicleBadge';
 import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { t } from '../../i18n';
 import type { Tracking } from '../../services/api/shipments';
 import { formatWeekdayDate } from '../../utils/dates';
@@ -21,7 +22,6 @@ import {
   formatUpdateTime,
   getStaleWarning,
 } from './trackingText';
-import { useCurrentTime } from './useCurrentTime';
 
 export function TrackingCard({ tracking }: { tracking: Tracking }): ReactElement {
   const insets = useSafeAreaInsets();

@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import type { Schemas } from '../../types/api';
 import type { ApiClient } from './client';
 
@@ -18,7 +20,17 @@ export async function fetchMeeting(
 }
 
 export async function createMeeting(api: ApiClient, meeting: NewMeeting): Promise<MeetingDetail> {
-  return (await api.post<MeetingDetail>('/meetings', meeting)).data;
+  const { title, location, startAt, endAt } = meeting;
+  const { data: stored } = await api.post<MeetingDetail>('/meetings', meeting);
+  // A repeated `clientId` returns the first attempt's meeting, which lacks any later edits.
+  const hasSameValues =
+    stored.title === title &&
+    stored.location === location &&
+    dayjs(stored.startAt).isSame(startAt) &&
+    dayjs(stored.endAt).isSame(endAt);
+  return hasSameValues
+    ? stored
+    : updateMeeting(api, stored.id, { title, location, startAt, endAt });
 }
 
 export async function updateMeeting(

@@ -16,6 +16,13 @@ export function storeOrder(queryClient: QueryClient, order: OrderDetail): void {
   invalidateResource(queryClient, 'order');
 }
 
+/** For a write that does not return the order. Resolves once its detail has been refetched. */
+export function refreshOrder(queryClient: QueryClient, orderId: string): Promise<void> {
+  invalidateResource(queryClient, 'order');
+  const queryKey = orderKeys.detail(orderId);
+  return queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
+}
+
 /** Returns the order's row from the most recently fetched list that contains it. */
 export function findOrderSummary(
   queryClient: QueryClient,

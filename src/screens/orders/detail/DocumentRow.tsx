@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { IconButtonProps } from '../../../components/IconButton';
+import { Button } from '../../../components/Button';
+import { spacing } from '../../../constants/theme';
+import { confirmAndSubmit } from '../../../containers/confirmAndSubmit';
 import { DownloadRow } from '../../../containers/DownloadRow';
 import { useIsOnline } from '../../../hooks/connectivity';
 import { useWithdrawDocument } from '../../../hooks/orders';
 import { t } from '../../../i18n';
 import type { ShippingDocument } from '../../../types/orders';
 import { formatFileSize, joinDetails, preventLineBreaks } from '../../../utils/format';
-import { confirmAndSubmit } from '../manage/confirmAndSubmit';
+
+/** Below this width, Withdraw moves under the row, so that the title keeps its room. */
+const MIN_INLINE_WITHDRAW_WIDTH = 360;
 
 interface DocumentRowProps {
   document: ShippingDocument;
@@ -19,14 +24,15 @@ interface DocumentRowProps {
 export function DocumentRow({ document, productName, isManager }: DocumentRowProps): ReactElement {
   const { title, lotNumber } = document;
   const isOnline = useIsOnline();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_INLINE_WITHDRAW_WIDTH;
   const withdrawal = useWithdrawDocument(document.orderId, document.id);
   const lot = lotNumber && t('orders.lot', { lot: lotNumber });
   const details = joinDetails(lot, preventLineBreaks(formatFileSize(document.sizeBytes)));
   // An order's certificates often share one title, so labels and dialogs add the lot.
   const uniqueTitle = joinDetails(title, lot);
 
-  const withdrawAction: IconButtonProps = {
-    icon: 'trash-outline',
+  const withdrawProps = {
     accessibilityLabel: t('orders.documents.withdrawLabel', { title: uniqueTitle }),
     isBusy: withdrawal.isPending,
     isDimmed: !isOnline,
@@ -40,12 +46,29 @@ export function DocumentRow({ document, productName, isManager }: DocumentRowPro
   };
 
   return (
-    <DownloadRow
-      sourceType="shipping_doc"
-      file={{ ...document, title: uniqueTitle }}
-      title={title}
-      subtitle={productName ? `${productName}\n${details}` : details}
-      extraAction={isManager ? withdrawAction : undefined}
-    />
+    <>
+      <DownloadRow
+        sourceType="shipping_doc"
+        file={{ ...document, title: uniqueTitle }}
+        title={title}
+        subtitle={productName ? `${productName}\n${details}` : details}
+        extraAction={
+          isManager && !isNarrow ? { ...withdrawProps, icon: 'trash-outline' } : undefined
+        }
+      />
+      {isManager && isNarrow && (
+        <Button
+          {...withdrawProps}
+          variant="text"
+          label={t('orders.documents.withdraw')}
+          style={styles.withdraw}
+        />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligned with the row's title.
+  withdraw: { alignSelf: 'flex-start', marginTop: -spacing.md, marginLeft: 58 },
+});

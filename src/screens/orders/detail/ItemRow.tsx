@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import type { OrderLine, ShipmentLine } from '../../../types/orders';
 import { formatQuantity, joinDetails } from '../../../utils/format';
+import { isSameQuantity } from '../../../utils/quantityMath';
 
 function formatLots(line: OrderLine, shipmentLines: ShipmentLine[]): string | undefined {
   const lotNumbers = shipmentLines
@@ -19,7 +20,7 @@ function formatLots(line: OrderLine, shipmentLines: ShipmentLine[]): string | un
 
 function formatShippedQuantity({ shippedQuantity, quantity }: OrderLine): string {
   if (shippedQuantity === null) return t('orders.items.notShipped');
-  if (shippedQuantity === quantity) return t('orders.items.allShipped');
+  if (isSameQuantity(shippedQuantity, quantity)) return t('orders.items.allShipped');
   return t('orders.items.partlyShipped', { shipped: shippedQuantity, ordered: quantity });
 }
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
+import { CardList } from '../../../components/CardList';
 import { t } from '../../../i18n';
 import type { OrderDetail } from '../../../types/orders';
-import { CardList } from './CardList';
 import { OrderHero } from './OrderHero';
 import {
   buildDocumentSection,

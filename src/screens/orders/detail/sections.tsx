@@ -1,9 +1,9 @@
+import type { CardSection } from '../../../components/CardList';
 import { IconBadge } from '../../../components/IconBadge';
 import { ListRow } from '../../../components/ListRow';
 import { t } from '../../../i18n';
 import type { OrderDetail } from '../../../types/orders';
 import type { LabeledAction } from '../../../types/ui';
-import type { CardSection } from './CardList';
 import { DocumentRow } from './DocumentRow';
 import { HistoryRow } from './HistoryRow';
 import { ItemRow } from './ItemRow';

@@ -2,6 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../../test/support/apiStub';
 import { createManager } from '../../../../test/support/factories';
+import { pressButton } from '../../../../test/support/formActions';
 import { createOrder, createShipment } from '../../../../test/support/orderFactories';
 import { renderScreen, setOnline } from '../../../../test/support/render';
 import type { OrderDetail } from '../../../types/orders';
@@ -20,10 +21,6 @@ async function renderOrder(fields: Partial<OrderDetail> = {}) {
   });
   await screen.findByText('Items');
   return context;
-}
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 test('sends the selected status with its note', async () => {

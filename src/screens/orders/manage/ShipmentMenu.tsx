@@ -6,11 +6,11 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { colors } from '../../../constants/theme';
+import { confirmAndSubmit } from '../../../containers/confirmAndSubmit';
 import { useDeliverShipment, useVoidShipment } from '../../../hooks/orders';
 import { t } from '../../../i18n';
 import type { Shipment } from '../../../types/orders';
 import { getShipmentName } from '../../../utils/orders';
-import { confirmAndSubmit } from './confirmAndSubmit';
 
 export function ShipmentMenu({ shipment }: { shipment: Shipment }): ReactElement {
   const { id: shipmentId, orderId } = shipment;

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../../components/Button';
-import { GroupItem } from '../../../components/Card';
-import { SectionLabel } from '../../../components/Section';
-import { sizes, spacing } from '../../../constants/theme';
-import { t } from '../../../i18n';
-import type { LabeledAction } from '../../../types/ui';
+import { sizes, spacing } from '../constants/theme';
+import { t } from '../i18n';
+import type { LabeledAction } from '../types/ui';
+import { Button } from './Button';
+import { GroupItem } from './Card';
+import { SectionLabel } from './Section';
 
 export interface CardSection {
   key: string;
@@ -41,7 +41,7 @@ export function CardList({ header, sections, refreshControl }: CardListProps): R
       <Button
         key="toggle"
         variant="text"
-        label={isExpanded ? t('orders.detail.showFewer') : collapse.label}
+        label={isExpanded ? t('common.actions.showFewer') : collapse.label}
         onPress={() => setIsExpandedByKey({ ...isExpandedByKey, [key]: !isExpanded })}
       />,
     ];

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Group } from '../../components/Card';
+import type { CardSection } from '../../components/CardList';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
-import { sizes } from '../../constants/theme';
 import { CalendarEventRow } from '../../containers/CalendarEventRow';
 import { t } from '../../i18n';
 import { formatWeekdayDate } from '../../utils/dates';
@@ -32,22 +29,14 @@ function EmptyDayRow({
   );
 }
 
-export function DayEvents(selection: DateSelectionProps): ReactElement {
-  const events = selection.eventsByDate.get(selection.selectedDate);
-  return (
-    <View style={styles.container}>
-      <Section title={formatWeekdayDate(selection.selectedDate, 'long')}>
-        <Group>
-          {events?.map((event) => (
-            <CalendarEventRow key={event.id} event={event} />
-          ))}
-          {!events && <EmptyDayRow {...selection} />}
-        </Group>
-      </Section>
-    </View>
-  );
+export function buildDaySection(selection: DateSelectionProps): CardSection {
+  const { eventsByDate, selectedDate } = selection;
+  const eventRows = eventsByDate
+    .get(selectedDate)
+    ?.map((event) => <CalendarEventRow key={event.id} event={event} />);
+  return {
+    key: 'day',
+    title: formatWeekdayDate(selectedDate, 'long'),
+    rows: eventRows ?? [<EmptyDayRow key="empty" {...selection} />],
+  };
 }
-
-const styles = StyleSheet.create({
-  container: { padding: sizes.gutter },
-});

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const UPDATE_INTERVAL_MS = 30_000;
 
-/** Keeps the age of a position current while no response arrives. */
+/** Returns the time in milliseconds and rerenders periodically, so that relative times stay true. */
 export function useCurrentTime(): number {
   const [currentTime, setCurrentTime] = useState(() => Date.now());
   useEffect(() => {
