@@ -70,7 +70,7 @@ test('a Dashboard tile clears the filters of an earlier visit', async ({
 }) => {
   const order = await createOrder(control, company);
   const page = await openApp(company.customer, '/dashboard');
-  const tile = page.getByRole('button', { name: /Open orders/ });
+  const tile = page.getByRole('button', { name: 'Open orders, 1' });
   await tile.click();
   await page.getByRole('searchbox').fill('saffron');
   await expect(page.getByText('No matching orders')).toBeVisible();

@@ -4,7 +4,6 @@ import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { Text } from '../../components/Text';
 import { QueryView } from '../../containers/QueryView';
 import { StackHeader } from '../../containers/StackHeader';
 import { useRefreshControl } from '../../containers/useRefreshControl';
@@ -36,7 +35,6 @@ export function MeetingDetailScreen({
             <ScrollBody hero={<MeetingHero meeting={meeting} />} refreshControl={refreshControl}>
               <MeetingDetailsSection meeting={meeting} />
               <MeetingParticipants meeting={meeting} />
-              <Text variant="caption">{t('calendar.meeting.timeZoneHint')}</Text>
               {isManager && !meeting.cancelledAt && <CancelMeetingButton meeting={meeting} />}
             </ScrollBody>
             {!meeting.cancelledAt && (

@@ -1,5 +1,6 @@
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Group } from '../../components/Card';
 import { DateBadge } from '../../components/DateBadge';
@@ -7,6 +8,8 @@ import { Icon } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { spacing } from '../../constants/theme';
 import { t } from '../../i18n';
 import type { Meeting } from '../../types/calendar';
 import { formatMeetingTime, getMeetingDates, isOnlineLocation } from '../../utils/calendarEvents';
@@ -64,6 +67,13 @@ export function MeetingDetailsSection({ meeting }: { meeting: Meeting }): ReactE
         )}
         {!!location && <LocationRow location={location} />}
       </Group>
+      <Text variant="caption" style={styles.hint}>
+        {t('calendar.meeting.timeZoneHint')}
+      </Text>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingTop: spacing.sm },
+});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Group } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
+import { LoadingState } from '../../components/LoadingState';
 import { useInquiries } from '../../hooks/inquiries';
 import { useOrders } from '../../hooks/orders';
 import { t } from '../../i18n';
@@ -11,12 +12,13 @@ import { useDashboardNavigation } from './useDashboardNavigation';
 /** Reads the lists, because the Dashboard's counts leave out closed orders and inquiries. */
 export function NoUpdatesPrompts(): ReactElement {
   const navigation = useDashboardNavigation();
-  const hasNoOrders = useOrders().data?.length === 0;
-  const hasNoInquiries = useInquiries({}).data?.length === 0;
+  const orders = useOrders();
+  const inquiries = useInquiries({});
+  if (orders.isLoading || inquiries.isLoading) return <LoadingState />;
 
   return (
     <Group>
-      {hasNoOrders ? (
+      {orders.data?.length === 0 ? (
         <ListRow
           left={<IconBadge icon="cube-outline" />}
           title={t('dashboard.updates.noOrdersTitle')}
@@ -31,7 +33,7 @@ export function NoUpdatesPrompts(): ReactElement {
           onPress={() => navigation.navigate('Orders', {})}
         />
       )}
-      {hasNoInquiries && (
+      {inquiries.data?.length === 0 && (
         <ListRow
           left={<IconBadge icon="help-circle-outline" tone="orange" />}
           title={t('dashboard.updates.noInquiriesTitle')}

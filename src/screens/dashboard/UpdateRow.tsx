@@ -5,6 +5,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { DownloadRow } from '../../containers/DownloadRow';
+import { t } from '../../i18n';
 import type { OrderEvent } from '../../types/orders';
 import { formatRelativeTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
@@ -20,11 +21,16 @@ export function UpdateRow({ event }: { event: OrderEvent }): ReactElement {
   }
 
   if (event.kind === 'document_added' && event.document) {
+    const { lotNumber } = event.document;
     return (
       <DownloadRow
         sourceType="shipping_doc"
         file={event.document}
-        subtitle={joinDetails(age, event.orderNumber)}
+        subtitle={joinDetails(
+          age,
+          event.orderNumber,
+          lotNumber && t('orders.lot', { lot: lotNumber }),
+        )}
         onPress={openOrder}
       />
     );
