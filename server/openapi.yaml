@@ -100,16 +100,15 @@ paths:
   /auth/logout:
     post:
       operationId: auth_logout_create
-      description: Needs no access token. It is not atomic, so a refusal can still
-        commit a write.
+      description: Revoke the sign-in of `refresh` or, without it, of the request's
+        access token.
       tags:
       - auth
       requestBody:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/RefreshRequest'
-        required: true
+              $ref: '#/components/schemas/LogoutRequest'
       responses:
         '204':
           description: No response body
@@ -3220,6 +3219,13 @@ components:
       required:
       - email
       - password
+    LogoutRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 2048
     Manager:
       type: object
       properties:
@@ -3250,6 +3256,16 @@ components:
           type: boolean
         notifyInquiries:
           type: boolean
+        companyId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        managedCompanyIds:
+          type: array
+          items:
+            type: string
+            format: uuid
         company:
           oneOf:
           - $ref: '#/components/schemas/CompanySummary'
@@ -3276,6 +3292,9 @@ components:
       type: object
       properties:
         id:
+          type: string
+          format: uuid
+        companyId:
           type: string
           format: uuid
         company:
@@ -3320,7 +3339,9 @@ components:
           type: string
           format: date-time
         location:
-          type: string
+          type:
+          - string
+          - 'null'
           maxLength: 300
         companyId:
           type: string
@@ -3338,6 +3359,9 @@ components:
       type: object
       properties:
         id:
+          type: string
+          format: uuid
+        companyId:
           type: string
           format: uuid
         company:
@@ -3377,6 +3401,9 @@ components:
       type: object
       properties:
         id:
+          type: string
+          format: uuid
+        companyId:
           type: string
           format: uuid
         company:
@@ -3535,7 +3562,9 @@ components:
           $ref: '#/components/schemas/InquiryType'
         subject:
           oneOf:
-          - type: string
+          - type:
+            - string
+            - 'null'
             maxLength: 120
             minLength: 3
           - type: string
@@ -3556,7 +3585,9 @@ components:
           - 'null'
           format: uuid
         lotNumber:
-          type: string
+          type:
+          - string
+          - 'null'
           maxLength: 60
         category:
           oneOf:
@@ -4220,7 +4251,9 @@ components:
           type: string
           format: date-time
         location:
-          type: string
+          type:
+          - string
+          - 'null'
           maxLength: 300
     PatchedNotificationSettingsRequest:
       type: object

@@ -61,7 +61,7 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** @description Needs no access token. It is not atomic, so a refusal can still commit a write. */
+        /** @description Revoke the sign-in of `refresh` or, without it, of the request's access token. */
         post: operations["auth_logout_create"];
         delete?: never;
         options?: never;
@@ -1200,6 +1200,9 @@ export interface components {
             email: string;
             password: string;
         };
+        LogoutRequest: {
+            refresh?: string;
+        };
         Manager: {
             /** Format: uuid */
             id: string;
@@ -1214,6 +1217,9 @@ export interface components {
             role: components["schemas"]["Role"];
             notifyOrders: boolean;
             notifyInquiries: boolean;
+            /** Format: uuid */
+            companyId?: string | null;
+            managedCompanyIds?: string[];
             company: components["schemas"]["CompanySummary"] | null;
             manager: components["schemas"]["Manager"] | null;
             managedCompanies: components["schemas"]["CompanySummary"][];
@@ -1221,6 +1227,8 @@ export interface components {
         Meeting: {
             /** Format: uuid */
             id: string;
+            /** Format: uuid */
+            companyId?: string;
             company: components["schemas"]["CompanySummary"];
             title: string;
             /** Format: date-time */
@@ -1238,7 +1246,7 @@ export interface components {
             startAt: string;
             /** Format: date-time */
             endAt: string;
-            location?: string;
+            location?: string | null;
             /** Format: uuid */
             companyId: string;
             clientId?: string;
@@ -1246,6 +1254,8 @@ export interface components {
         MeetingDetail: {
             /** Format: uuid */
             id: string;
+            /** Format: uuid */
+            companyId?: string;
             company: components["schemas"]["CompanySummary"];
             title: string;
             /** Format: date-time */
@@ -1262,6 +1272,8 @@ export interface components {
         MeetingEvent: {
             /** Format: uuid */
             id: string;
+            /** Format: uuid */
+            companyId?: string;
             company: components["schemas"]["CompanySummary"];
             title: string;
             /** Format: date-time */
@@ -1321,14 +1333,14 @@ export interface components {
             body: string;
             attachmentIds?: string[];
             type: components["schemas"]["InquiryType"];
-            subject?: string;
+            subject?: (string | null) | string;
             /** Format: uuid */
             productId?: string | null;
             /** Format: uuid */
             orderId?: string | null;
             /** Format: uuid */
             orderLineId?: string | null;
-            lotNumber?: string;
+            lotNumber?: string | null;
             category?: components["schemas"]["ClaimCategory"] | components["schemas"]["Null"];
         };
         NewOrderLineRequest: {
@@ -1555,7 +1567,7 @@ export interface components {
             startAt?: string;
             /** Format: date-time */
             endAt?: string;
-            location?: string;
+            location?: string | null;
         };
         PatchedNotificationSettingsRequest: {
             notifyOrders?: boolean;
@@ -1959,9 +1971,9 @@ export interface operations {
             path?: never;
             cookie?: never;
         };
-        requestBody: {
+        requestBody?: {
             content: {
-                "application/json": components["schemas"]["RefreshRequest"];
+                "application/json": components["schemas"]["LogoutRequest"];
             };
         };
         responses: {

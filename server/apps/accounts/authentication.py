@@ -8,6 +8,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 from apps.accounts.models import User
 from apps.accounts.scope import enter_user_scope
 from apps.accounts.tokens import decode_token
+from apps.common.rate_limit import enforce_rate_limit
 
 
 def get_bearer_token(request: Request) -> str | None:
@@ -20,7 +21,9 @@ class AccessTokenAuthentication(BaseAuthentication):
         token = get_bearer_token(request)
         if token is None:
             return None
-        return enter_user_scope(decode_token(AccessToken, token).sign_in_id), None
+        sign_in_id = decode_token(AccessToken, token).sign_in_id
+        enforce_rate_limit(f"sign_in:{sign_in_id}")
+        return enter_user_scope(sign_in_id), None
 
     def authenticate_header(self, request: Request) -> str:
         return "Bearer"

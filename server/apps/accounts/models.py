@@ -94,6 +94,10 @@ class User(UuidModel, AbstractBaseUser):
         """Whether the web portal admits this user."""
         return self.is_active and self.role == Role.ADMIN
 
+    @property
+    def managed_company_ids(self) -> list[UUID]:
+        return self.visible_company_ids if self.role == Role.MANAGER else []
+
     def has_perm(self, perm: str, obj: object = None) -> bool:
         return self.is_staff
 

@@ -13,6 +13,10 @@ class RefreshSerializer(Serializer):
     refresh = serializers.CharField(max_length=2048)
 
 
+class LogoutSerializer(Serializer):
+    refresh = serializers.CharField(max_length=2048, required=False)
+
+
 class ForgotPasswordSerializer(Serializer):
     email = serializers.EmailField(max_length=254)
 
@@ -51,6 +55,10 @@ class MeSerializer(Serializer):
     role = serializers.ChoiceField(Role.choices, source="user.role")
     notifyOrders = serializers.BooleanField(source="user.notify_orders")
     notifyInquiries = serializers.BooleanField(source="user.notify_inquiries")
+    companyId = serializers.UUIDField(source="user.company_id", allow_null=True, required=False)
+    managedCompanyIds = serializers.ListField(
+        source="user.managed_company_ids", child=serializers.UUIDField(), required=False
+    )
     company = CompanySummarySerializer(allow_null=True)
     manager = ManagerSerializer(allow_null=True)
     managedCompanies = CompanySummarySerializer(source="managed_companies", many=True)

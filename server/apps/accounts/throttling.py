@@ -58,7 +58,10 @@ def record_attempt(*, limits: AttemptLimits, email: str, client_address: str) ->
         )
     if is_throttled:
         delete_attempts(attempt_ids)
-        raise ThrottledError("Too many attempts. Try again in 15 minutes.")
+        raise ThrottledError(
+            "Too many attempts. Try again in 15 minutes.",
+            retry_after_seconds=ATTEMPT_WINDOW.seconds,
+        )
     return attempt_ids
 
 

@@ -4,6 +4,7 @@ from rest_framework.response import Response
 
 from apps.accounts import selectors, serializers
 from apps.accounts.api import UserApiView
+from apps.accounts.authentication import get_bearer_token
 from apps.accounts.models import Role
 from apps.accounts.permissions import allow_roles
 from apps.accounts.services import passwords, sign_ins, users
@@ -29,9 +30,11 @@ class RefreshView(PublicApiView):
 
 
 class LogoutView(PublicApiView):
-    @extend_schema(request=serializers.RefreshSerializer, responses={204: None})
+    @extend_schema(request=serializers.LogoutSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        sign_ins.revoke_sign_in(**serializers.RefreshSerializer.parse(request.data))
+        """Revoke the sign-in of `refresh` or, without it, of the request's access token."""
+        values = serializers.LogoutSerializer.parse(request.data)
+        sign_ins.revoke_sign_in(**values, access=get_bearer_token(request) or "")
         return Response(status=204)
 
 

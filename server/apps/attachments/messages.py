@@ -1,10 +1,10 @@
 """What inquiry threads and chat share: a message's columns, input rules and response."""
 
 from collections.abc import Iterable
-from typing import Any, TypeVar
+from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
-from django.db import IntegrityError, models
+from django.db import models
 from django.db.models import OuterRef, QuerySet, Value
 from django.db.models.functions import Coalesce, JSONObject
 from django.utils import timezone
@@ -15,12 +15,10 @@ from apps.accounts.models import Role, User
 from apps.accounts.serializers import AuthorSerializer
 from apps.attachments.models import Attachment
 from apps.attachments.serializers import AttachmentSerializer
-from apps.common.errors import ConflictError
 from apps.common.limits import MAX_ATTACHMENT_COUNT, MAX_MESSAGE_LENGTH
 from apps.common.models import UuidModel
 from apps.common.serializers import Serializer
 
-ModelT = TypeVar("ModelT", bound=models.Model)
 MessageRow = dict[str, Any]
 
 MAX_PREVIEW_LENGTH = 160
@@ -117,16 +115,3 @@ def load_attachments(message_rows: Iterable[MessageRow]) -> list[MessageRow]:
 def build_preview(body: str) -> str:
     """Return the start of `body` on one line, for lists and notifications."""
     return Truncator(" ".join(body.split())).chars(MAX_PREVIEW_LENGTH)[:MAX_PREVIEW_LENGTH]
-
-
-def get_or_create_by_client_id(
-    records: QuerySet[ModelT], *, author: User, client_id: str, values: dict[str, Any]
-) -> tuple[ModelT, bool]:
-    """Return the author's record with `client_id` in `records`, and whether it is new."""
-    try:
-        return records.get_or_create(author=author, client_id=client_id, defaults=values)
-    except IntegrityError as error:
-        # The author has used `client_id` for a record outside `records`.
-        raise ConflictError(
-            "client_id_conflict", "This message was already sent in another conversation."
-        ) from error

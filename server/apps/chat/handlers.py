@@ -8,6 +8,8 @@ from apps.accounts.models import Role, User
 from apps.accounts.sockets import Frame
 from apps.chat import frames, selectors, services
 from apps.common.errors import ApplicationError, ForbiddenError
+from apps.common.json import validate_nesting
+from apps.common.rate_limit import enforce_rate_limit
 
 
 @dataclass(frozen=True)
@@ -66,6 +68,8 @@ HANDLER_BY_TYPE: dict[str, Callable[[User, Frame], HandlerResult]] = {
 
 
 def handle_client_frame(user: User, frame: Frame) -> HandlerResult:
+    enforce_rate_limit(f"chat:{user.sign_in_id}")
+    validate_nesting(frame)
     if user.role not in (Role.CUSTOMER, Role.MANAGER):
         raise ForbiddenError
     handler = HANDLER_BY_TYPE.get(str(frame.get("type")))

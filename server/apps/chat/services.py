@@ -9,12 +9,12 @@ from apps.accounts.models import User
 from apps.attachments.messages import (
     BODY_REQUIRED_MESSAGE,
     build_preview,
-    get_or_create_by_client_id,
 )
 from apps.attachments.services import claim_attachments
 from apps.chat.models import READ_FIELD_BY_ROLE, ChatMessage, Conversation, ReadPosition
 from apps.chat.selectors import filter_messages, get_role_by_member_id, resolve_company_id
 from apps.common.errors import InvalidFieldError
+from apps.common.idempotency import get_or_create_by_client_id
 from apps.notifications.selectors import list_unacknowledged_notifications
 from apps.notifications.services import Alert, acknowledge_notifications, notify_users
 
@@ -116,6 +116,8 @@ def mark_read(
     if sequence_number <= position.sequence_number:
         return None
 
+    # Spares the frame a query for the whole user row, whose password this role cannot read.
+    position.user = user
     position.sequence_number = sequence_number
     position.save()
     if sequence_number > role_sequence_number:

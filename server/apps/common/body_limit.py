@@ -1,5 +1,6 @@
-"""Refuses an oversized request by its headers, before Django reads the body."""
+"""Refuses an oversized or undecodable request by its headers, before Django reads the body."""
 
+import re
 from collections.abc import Awaitable, Callable, Iterable
 from http import HTTPStatus
 from typing import Any
@@ -13,12 +14,22 @@ from apps.common.json import encode_json
 AsgiApplication = Callable[[Any, Any, Any], Awaitable[None]]
 
 
+# Django decodes the query and form with any codec that Content-Type names, even hex or UTF-7.
+UNSUPPORTED_CHARSET_PATTERN = re.compile(
+    r""";\s*charset(?!="?(utf-?8|us-ascii|iso-8859-1)"?\s*(;|$))""", re.IGNORECASE
+)
+
+
 class LengthRequiredError(ApplicationError):
     status_code = 411
 
 
 class RequestTooLargeError(ApplicationError):
     status_code = 413
+
+
+class UnsupportedCharsetError(ApplicationError):
+    status_code = 415
 
 
 def get_size_limit(path: str, content_type: str) -> tuple[int, str]:
@@ -38,6 +49,8 @@ def find_body_error(
 ) -> ApplicationError | None:
     if is_chunked:
         return LengthRequiredError("length_required", "The request needs a Content-Length header.")
+    if UNSUPPORTED_CHARSET_PATTERN.search(content_type):
+        return UnsupportedCharsetError("unsupported_charset", "Send the request as UTF-8.")
     max_bytes, message = get_size_limit(path, content_type)
     if int(content_length or 0) > max_bytes:
         return RequestTooLargeError("request_too_large", message)

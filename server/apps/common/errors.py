@@ -53,8 +53,9 @@ class ConflictError(ApplicationError):
 class ThrottledError(ApplicationError):
     status_code = 429
 
-    def __init__(self, message: str) -> None:
+    def __init__(self, message: str, *, retry_after_seconds: int) -> None:
         super().__init__("throttled", message)
+        self.retry_after_seconds = retry_after_seconds
 
 
 class UnavailableError(ApplicationError):

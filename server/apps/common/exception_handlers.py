@@ -9,7 +9,7 @@ from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.views import exception_handler, set_rollback
 
-from apps.common.errors import ApplicationError, ForbiddenError, NotFoundError
+from apps.common.errors import ApplicationError, ForbiddenError, NotFoundError, ThrottledError
 from apps.common.pages import is_page_request
 
 
@@ -52,7 +52,10 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
 
     if isinstance(error, ApplicationError):
         set_rollback()
-        return Response(build_error_body(error), status=error.status_code)
+        headers = {}
+        if isinstance(error, ThrottledError):
+            headers["Retry-After"] = str(error.retry_after_seconds)
+        return Response(build_error_body(error), status=error.status_code, headers=headers)
 
     response = exception_handler(error, context)
     if response is not None:

@@ -8,9 +8,24 @@ from rest_framework.parsers import BaseParser
 from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 
+from apps.common.errors import ApplicationError
+from apps.common.limits import MAX_JSON_DEPTH
+
 
 def encode_json(data: Any) -> bytes:
     return orjson.dumps(data, option=orjson.OPT_UTC_Z)
+
+
+def validate_nesting(value: Any, remaining_depth: int = MAX_JSON_DEPTH) -> None:
+    """orjson accepts 1,024 levels, which exceeds the recursion limit of `str(value)`."""
+    if not isinstance(value, dict | list):
+        return
+    if remaining_depth == 0:
+        raise ApplicationError(
+            "nesting_too_deep", f"JSON can be nested at most {MAX_JSON_DEPTH} levels deep."
+        )
+    for child in value.values() if isinstance(value, dict) else value:
+        validate_nesting(child, remaining_depth - 1)
 
 
 class JsonParser(BaseParser):
@@ -23,9 +38,11 @@ class JsonParser(BaseParser):
         parser_context: Mapping[str, Any] | None = None,
     ) -> Any:
         try:
-            return orjson.loads(stream.read())
+            data = orjson.loads(stream.read())
         except orjson.JSONDecodeError as error:
             raise ParseError(f"The request is not valid JSON: {error}") from error
+        validate_nesting(data)
+        return data
 
 
 class JsonRenderer(BaseRenderer):

@@ -5,6 +5,7 @@ MAX_JSON_BODY_BYTES = MEBIBYTE
 # Leaves room for the other form fields, so that the view can name the file as the cause.
 MAX_MULTIPART_BODY_BYTES = MAX_UPLOAD_BYTES + MEBIBYTE
 MAX_PORTAL_BODY_BYTES = 60 * MEBIBYTE
+MAX_JSON_DEPTH = 16
 MAX_FRAME_BYTES = 64 * 1024
 
 MAX_MESSAGE_LENGTH = 4000

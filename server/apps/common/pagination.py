@@ -1,9 +1,8 @@
-from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from typing import Any
 
-import orjson
 from django.core.exceptions import ValidationError
+from django.core.signing import BadSignature, Signer
 from django.db.models import Q, QuerySet
 from rest_framework.pagination import BasePagination
 from rest_framework.request import Request
@@ -12,15 +11,20 @@ from rest_framework.response import Response
 from apps.common.errors import InvalidFieldError
 
 
+def get_cursor_signer() -> Signer:
+    """A cursor is signed, so that only values read from a row reach the query."""
+    return Signer(salt="cursor", sep=".")
+
+
 def encode_cursor(row: Any, ordering: Sequence[str]) -> str:
     row_values = row if isinstance(row, dict) else vars(row)
     values = [str(row_values[field.removeprefix("-")]) for field in ordering]
-    return urlsafe_b64encode(orjson.dumps(values)).decode()
+    return get_cursor_signer().sign_object(values)
 
 
 def build_cursor_filter(cursor: str, ordering: Sequence[str]) -> Q:
     """Return the filter for the rows that follow `cursor` in `ordering`."""
-    values = [str(value) for value in orjson.loads(urlsafe_b64decode(cursor))]
+    values = get_cursor_signer().unsign_object(cursor)
     is_after = Q()
     for field, value in reversed(list(zip(ordering, values, strict=True))):
         name = field.removeprefix("-")
@@ -55,7 +59,7 @@ class KeysetPagination(BasePagination):
         ordering = [str(field) for field in queryset.query.order_by]
         try:
             return queryset.filter(build_cursor_filter(cursor, ordering))
-        except (TypeError, ValueError, ValidationError) as error:
+        except (BadSignature, ValueError, ValidationError) as error:
             raise InvalidFieldError("cursor", "This list has changed. Reload it.") from error
 
     def get_paginated_response(self, data: Any) -> Response:

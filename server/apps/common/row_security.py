@@ -28,9 +28,16 @@ def build_parent_condition(*, table: str, column: str, parent_table: str) -> str
     return f"(SELECT true FROM {parent_table} parent WHERE parent.id = {table}.{column})"
 
 
-def restrict_rows(table: str, condition: str, *, privileges: str = "ALL") -> RunSQL:
-    """Allow `privileges` (ALL or one command) on the rows of `table` that meet `condition`."""
+def restrict_rows(
+    table: str, condition: str, *, privileges: str = "ALL", columns: str = ""
+) -> RunSQL:
+    """Allow `privileges` (ALL or one command) on the rows of `table` that meet `condition`.
+
+    `columns`, a comma-separated list, narrows a single command to those columns.
+    """
     granted = "SELECT, INSERT, UPDATE, DELETE" if privileges == "ALL" else privileges
+    if columns:
+        granted = f"{granted} ({columns})"
     policy = f"allow_{privileges.lower()}"
     return RunSQL(
         f"ALTER TABLE {table} ENABLE ROW LEVEL SECURITY;"

@@ -6,6 +6,8 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from apps.common.dates import validate_year
+
 # orjson writes the values of these fields as DRF would, so they need no conversion.
 NATIVE_JSON_FIELDS = {
     serializers.BooleanField,
@@ -68,6 +70,24 @@ class ConstantField(serializers.Field[Any, str, Any, Any]):
 
     def to_representation(self, value: Any) -> str:
         return self.constant
+
+
+class BoundedDateField(serializers.DateField):
+    default_validators = [validate_year]
+
+
+class BoundedDateTimeField(serializers.DateTimeField):
+    default_validators = [validate_year]
+
+
+class OptionalCharField(serializers.CharField):
+    """A request field that may be absent, blank or null. Null is stored as blank."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(required=False, allow_blank=True, allow_null=True, **kwargs)
+
+    def run_validation(self, data: Any = serializers.empty) -> Any:
+        return super().run_validation("" if data is None else data)
 
 
 class ClientIdField(serializers.CharField):

@@ -6,6 +6,7 @@ from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 
 from apps.accounts.authentication import get_bearer_token
+from apps.common.rate_limit import enforce_rate_limit
 from apps.integration.keys import authenticate_api_key
 from apps.integration.models import ApiKey
 
@@ -16,7 +17,11 @@ if TYPE_CHECKING:
 class ApiKeyAuthentication(BaseAuthentication):
     def authenticate(self, request: Request) -> tuple[None, ApiKey] | None:
         secret = get_bearer_token(request)
-        return None if secret is None else (None, authenticate_api_key(secret))
+        if secret is None:
+            return None
+        api_key = authenticate_api_key(secret)
+        enforce_rate_limit(f"api_key:{api_key.id}")
+        return None, api_key
 
     def authenticate_header(self, request: Request) -> str:
         return "Bearer"

@@ -1,7 +1,12 @@
 from rest_framework import serializers
 
 from apps.accounts.serializers import AuthorSerializer, CompanySummarySerializer
-from apps.common.serializers import ClientIdField, Serializer
+from apps.common.serializers import (
+    BoundedDateTimeField,
+    ClientIdField,
+    OptionalCharField,
+    Serializer,
+)
 from apps.meetings.ics import build_ics
 from apps.meetings.models import Meeting
 
@@ -12,9 +17,9 @@ class MeetingQuerySerializer(Serializer):
 
 class MeetingUpdateSerializer(Serializer):
     title = serializers.CharField(max_length=120)
-    startAt = serializers.DateTimeField(source="start_at")
-    endAt = serializers.DateTimeField(source="end_at")
-    location = serializers.CharField(max_length=300, allow_blank=True, required=False)
+    startAt = BoundedDateTimeField(source="start_at")
+    endAt = BoundedDateTimeField(source="end_at")
+    location = OptionalCharField(max_length=300)
 
 
 class MeetingCreateSerializer(MeetingUpdateSerializer):
@@ -24,6 +29,7 @@ class MeetingCreateSerializer(MeetingUpdateSerializer):
 
 class MeetingSerializer(Serializer):
     id = serializers.UUIDField()
+    companyId = serializers.UUIDField(source="company_id", required=False)
     company = CompanySummarySerializer()
     title = serializers.CharField()
     startAt = serializers.DateTimeField(source="start_at")

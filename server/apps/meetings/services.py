@@ -7,6 +7,7 @@ from django.utils import timezone
 from apps.accounts.changes import Resource, publish_company_change
 from apps.accounts.models import Company, User
 from apps.common.errors import ConflictError, InvalidFieldError
+from apps.common.idempotency import get_or_create_by_client_id
 from apps.meetings.models import Meeting
 from apps.notifications.services import Alert, notify_customers
 
@@ -25,10 +26,11 @@ def create_meeting(
     client_id: str | None = None,
 ) -> Meeting:
     validate_period(start_at=start_at, end_at=end_at)
-    meeting, is_created = Meeting.objects.get_or_create(
+    meeting, is_created = get_or_create_by_client_id(
+        Meeting.objects.filter(company=company),
         created_by=actor,
         client_id=client_id or str(uuid4()),
-        defaults={
+        values={
             "company": company,
             "title": title,
             "start_at": start_at,

@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.accounts.api import UserApiView
-from apps.accounts.models import Role
+from apps.accounts.models import Role, User
 from apps.accounts.permissions import allow_roles
 from apps.accounts.selectors import get_company
 from apps.meetings import selectors, services
@@ -16,6 +16,11 @@ from apps.meetings.serializers import (
     MeetingSerializer,
     MeetingUpdateSerializer,
 )
+
+
+def build_meeting_response(user: User, meeting_id: UUID, *, status: int = 200) -> Response:
+    meeting = selectors.get_meeting(user=user, meeting_id=meeting_id)
+    return Response(MeetingDetailSerializer(meeting).data, status=status)
 
 
 class MeetingListView(UserApiView):
@@ -32,15 +37,14 @@ class MeetingListView(UserApiView):
         values = MeetingCreateSerializer.parse(request.data)
         company = get_company(user=self.user, company_id=values.pop("company_id"))
         meeting = services.create_meeting(actor=self.user, company=company, **values)
-        return Response(MeetingDetailSerializer(meeting).data, status=201)
+        return build_meeting_response(self.user, meeting.id, status=201)
 
 
 class MeetingView(UserApiView):
     @allow_roles(Role.CUSTOMER, Role.MANAGER)
     @extend_schema(responses=MeetingDetailSerializer)
     def get(self, request: Request, meeting_id: UUID) -> Response:
-        meeting = selectors.get_meeting(user=self.user, meeting_id=meeting_id)
-        return Response(MeetingDetailSerializer(meeting).data)
+        return build_meeting_response(self.user, meeting_id)
 
     @allow_roles(Role.MANAGER)
     @extend_schema(request=MeetingUpdateSerializer, responses=MeetingDetailSerializer)
@@ -48,7 +52,7 @@ class MeetingView(UserApiView):
         meeting = selectors.get_meeting(user=self.user, meeting_id=meeting_id)
         changes = MeetingUpdateSerializer.parse(request.data, partial=True)
         services.update_meeting(meeting=meeting, **changes)
-        return Response(MeetingDetailSerializer(meeting).data)
+        return build_meeting_response(self.user, meeting_id)
 
     @allow_roles(Role.MANAGER)
     @extend_schema(responses={204: None})

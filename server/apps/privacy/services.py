@@ -2,11 +2,14 @@ from django.contrib.admin.models import LogEntry
 from django.db import transaction
 from django.utils import timezone
 
+from apps.accounts.changes import Resource
 from apps.accounts.models import User
 from apps.accounts.services.users import deactivate_user
 from apps.catalog.models import Bookmark
+from apps.chat.models import ChatMessage
 from apps.common.errors import ConflictError
 from apps.downloads.models import DownloadRecord
+from apps.inquiries.models import InquiryMessage
 from apps.notifications.models import Notification
 from apps.privacy.models import DeletionRequest
 
@@ -39,3 +42,16 @@ def anonymize_user(*, user: User) -> None:
     DownloadRecord.objects.filter(user=user).delete()
     Notification.objects.filter(user=user).delete()
     LogEntry.objects.filter(object_id=str(user.id)).update(object_repr=ANONYMOUS_NAME)
+    remove_name_from_notifications(user=user)
+
+
+def remove_name_from_notifications(*, user: User) -> None:
+    """Clear the field that names the author, in each thread and chat where `user` has written."""
+    inquiry_ids = InquiryMessage.objects.filter(author=user).values("inquiry_id")
+    Notification.objects.filter(resource=Resource.INQUIRY, resource_id__in=inquiry_ids).update(
+        body=""
+    )
+    company_ids = ChatMessage.objects.filter(author=user).values("company_id")
+    Notification.objects.filter(resource=Resource.CHAT, resource_id__in=company_ids).update(
+        title="New message"
+    )

@@ -3,6 +3,15 @@
 from datetime import timedelta
 from typing import Any
 
+from config.settings.environment import env
+
+# Per sign-in or API key. A reconnecting app refetches every open screen at once.
+REQUESTS_PER_MINUTE = env.int("REQUESTS_PER_MINUTE", default=1200)
+# The development and production settings replace this. Without Redis, one process counts alone.
+REDIS_URL = ""
+# For debugging: an exception's message can quote user content.
+LOG_EXCEPTION_MESSAGES = env.bool("LOG_EXCEPTION_MESSAGES", default=False)
+
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["apps.accounts.authentication.AccessTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["apps.accounts.permissions.HasAllowedRole"],

@@ -2,8 +2,17 @@ from collections.abc import Callable
 from dataclasses import dataclass, field
 
 from apps.accounts.models import Company, User
+from tests.accounts.factories import AdminFactory, CompanyFactory, CustomerFactory
 
-ACTORS = ["anonymous", "customer", "other_customer", "manager", "other_manager", "admin"]
+GET_USER_BY_ACTOR = {
+    "anonymous": lambda tenant: None,
+    "customer": lambda tenant: tenant.customer,
+    "other_customer": lambda tenant: CustomerFactory(),
+    "manager": lambda tenant: tenant.manager,
+    "other_manager": lambda tenant: CompanyFactory().manager,
+    "admin": lambda tenant: AdminFactory(),
+}
+ACTORS = list(GET_USER_BY_ACTOR)
 
 
 @dataclass(frozen=True)

@@ -3,9 +3,10 @@ from pkgutil import iter_modules
 
 import pytest
 
+from apps.downloads.serving import FileKind
 from tests.access import cases
-from tests.access.matrix import ACTORS, Tenant
-from tests.accounts.factories import AdminFactory, CompanyFactory, CustomerFactory
+from tests.access.id_inputs import list_id_inputs
+from tests.access.matrix import ACTORS, GET_USER_BY_ACTOR, Tenant
 from tests.support.api import ApiClient
 from tests.support.openapi import DOCUMENT
 
@@ -14,15 +15,6 @@ CASES = [
     for module in iter_modules(cases.__path__)
     for case in import_module(f"{cases.__name__}.{module.name}").CASES
 ]
-
-GET_USER_BY_ACTOR = {
-    "anonymous": lambda tenant: None,
-    "customer": lambda tenant: tenant.customer,
-    "other_customer": lambda tenant: CustomerFactory(),
-    "manager": lambda tenant: tenant.manager,
-    "other_manager": lambda tenant: CompanyFactory().manager,
-    "admin": lambda tenant: AdminFactory(),
-}
 
 
 def test_matrix_covers_every_operation():
@@ -33,6 +25,21 @@ def test_matrix_covers_every_operation():
     }
 
     assert {case.operation for case in CASES} == documented
+
+
+def test_matrix_covers_every_id_in_a_query_or_body():
+    variants = {(case.operation, case.variant.partition(" ")[0]) for case in CASES}
+
+    uncovered_names = {name for _, name in list_id_inputs() - variants}
+
+    # Every user sees every product.
+    assert uncovered_names == {"productId"}
+
+
+def test_matrix_covers_every_file_kind():
+    variants = [case.variant for case in CASES if case.operation.startswith("GET /files/")]
+
+    assert set(" ".join(variants).split()) >= set(FileKind.values)
 
 
 @pytest.mark.parametrize("actor", ACTORS)

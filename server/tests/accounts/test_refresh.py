@@ -82,3 +82,13 @@ def test_purge_deletes_only_expired_sign_ins(customer_api, manager):
         purge_expired_credentials()
 
     assert SignIn.objects.get().user == manager
+
+
+def test_logout_without_body_revokes_the_access_tokens_sign_in(customer_api):
+    customer_api.post("/auth/logout")
+
+    assert customer_api.get("/me").status_code == 401
+
+
+def test_logout_without_any_token_returns_401(anonymous_api):
+    assert anonymous_api.post("/auth/logout").status_code == 401

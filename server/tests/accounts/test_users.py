@@ -74,3 +74,15 @@ def test_deactivating_manager_passes_companies_to_successor(manager, company):
     deactivate_user(user=manager, successor=successor)
 
     assert list(successor.managed_companies.all()) == [company]
+
+
+def test_me_has_customers_company_id(customer_api, company):
+    me = customer_api.get("/me").json()
+
+    assert (me["companyId"], me["managedCompanyIds"]) == (str(company.id), [])
+
+
+def test_me_has_managers_company_ids(manager_api, company):
+    me = manager_api.get("/me").json()
+
+    assert (me["companyId"], me["managedCompanyIds"]) == (None, [str(company.id)])

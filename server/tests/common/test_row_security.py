@@ -13,7 +13,8 @@ from tests.support.database import restricted_connection
 ACCESSIBLE_TABLES_WITHOUT_POLICY = """
 SELECT relname FROM pg_class
 WHERE relkind = 'r' AND relnamespace = 'public'::regnamespace AND NOT relrowsecurity
-    AND has_table_privilege(%s, oid, 'SELECT, INSERT, UPDATE, DELETE')
+    AND (has_any_column_privilege(%(role)s, oid, 'SELECT, INSERT, UPDATE')
+        OR has_table_privilege(%(role)s, oid, 'DELETE, TRUNCATE'))
 """
 
 
@@ -24,7 +25,7 @@ def sign_in_id(customer):
 
 def test_only_catalogue_tables_are_accessible_without_policy():
     with connection.cursor() as cursor:
-        cursor.execute(ACCESSIBLE_TABLES_WITHOUT_POLICY, [RESTRICTED_ROLE])
+        cursor.execute(ACCESSIBLE_TABLES_WITHOUT_POLICY, {"role": RESTRICTED_ROLE})
         table_names = [name for (name,) in cursor.fetchall()]
 
     assert sorted(table_names) == ["catalog_catalogrevision", "catalog_product", "catalog_techfile"]

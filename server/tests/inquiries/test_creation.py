@@ -136,3 +136,10 @@ def test_new_inquiry_notifies_the_manager(customer_api, manager):
     post_inquiry(customer_api)
 
     assert Notification.objects.get().user == manager
+
+
+def test_null_subject_takes_the_product_name(customer_api):
+    product = ProductFactory()
+    body = build_inquiry_body(subject=None, lotNumber=None, productId=product.id)
+
+    assert customer_api.post("/inquiries", body).json()["subject"] == product.name

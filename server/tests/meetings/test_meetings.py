@@ -105,3 +105,23 @@ def test_ics_keeps_title_as_text(customer_api, company):
     ics = customer_api.get(f"/meetings/{meeting.id}").json()["ics"]
 
     assert [event["summary"] for event in Calendar.from_ical(ics).events] == [title]
+
+
+def test_create_returns_company_id(manager_api, company):
+    response = manager_api.post("/meetings", build_meeting_body(company))
+
+    assert response.json()["companyId"] == str(company.id)
+
+
+def test_create_accepts_null_location(manager_api, company):
+    response = manager_api.post("/meetings", build_meeting_body(company, location=None))
+
+    assert response.json()["location"] == ""
+
+
+def test_client_id_used_for_a_former_company_returns_409(manager_api, manager, company):
+    MeetingFactory(created_by=manager, client_id="used")
+
+    response = manager_api.post("/meetings", build_meeting_body(company, clientId="used"))
+
+    assert response.status_code == 409

@@ -117,3 +117,12 @@ def test_oversized_line_list_is_refused_before_its_lines_are_validated(customer_
     response = customer_api.post("/orders", build_body(lines=[{}] * 201))
 
     assert list(response.json()["fieldErrors"]) == ["lines"]
+
+
+def test_client_id_used_at_a_former_company_returns_409(customer_api, customer):
+    OrderFactory(placed_by=customer, client_id="used")
+    lines = [{"productId": ProductFactory().id, "quantity": "1", "unit": "t"}]
+
+    response = customer_api.post("/orders", {"clientId": "used", "lines": lines})
+
+    assert response.status_code == 409

@@ -1,11 +1,16 @@
 import pytest
+from django.contrib.admin.models import LogEntry
 
 from apps.catalog.models import Bookmark
 from apps.common.errors import ConflictError
+from apps.notifications.models import Notification
 from apps.orders.models import Order
+from apps.portal.pages.base import log_change
 from apps.privacy.models import DeletionRequest
 from apps.privacy.services import complete_deletion
 from tests.catalog.factories import ProductFactory
+from tests.chat.factories import create_message
+from tests.inquiries.factories import build_inquiry_body
 from tests.orders.factories import OrderFactory
 
 
@@ -59,3 +64,29 @@ def test_completion_keeps_the_companys_orders(customer):
 def test_completion_for_manager_requires_successor(manager):
     with pytest.raises(ConflictError, match="Choose a successor"):
         complete_deletion_of(manager)
+
+
+def test_completion_removes_name_from_inquiry_notifications(customer_api, customer):
+    name = customer.name
+    customer_api.post("/inquiries", build_inquiry_body())
+
+    complete_deletion_of(customer)
+
+    assert name not in str(Notification.objects.values_list("title", "body").get())
+
+
+def test_completion_removes_name_from_chat_notifications(customer, company):
+    name = customer.name
+    create_message(customer, company)
+
+    complete_deletion_of(customer)
+
+    assert name not in str(Notification.objects.values_list("title", "body").get())
+
+
+def test_completion_removes_name_from_portal_history(customer, administrator):
+    log_change(user=administrator, records=[customer], message="Edit user")
+
+    complete_deletion_of(customer)
+
+    assert LogEntry.objects.get().object_repr == "Former user"

@@ -45,8 +45,14 @@ class Migration(migrations.Migration):
             "accounts_user",
             f"{IS_COMPANY_VISIBLE} OR (company_id IS NULL AND {CURRENT_USER_ID} IS NOT NULL)",
             privileges="SELECT",
+            columns="id, email, name, role, company_id, is_active, activated_at",
         ),
-        restrict_rows("accounts_user", f"id = {CURRENT_USER_ID}", privileges="UPDATE"),
+        restrict_rows(
+            "accounts_user",
+            f"id = {CURRENT_USER_ID}",
+            privileges="UPDATE",
+            columns="notify_orders, notify_inquiries",
+        ),
         restrict_rows("accounts_signin", IS_OWN_ROW, privileges="SELECT"),
         migrations.RunSQL(CREATE_ENTER_USER_SCOPE, reverse_sql="DROP FUNCTION enter_user_scope;"),
     ]

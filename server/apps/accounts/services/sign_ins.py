@@ -1,9 +1,8 @@
 from datetime import timedelta
 
 from django.contrib.auth import authenticate
-from django.contrib.auth.models import update_last_login
 from django.utils import timezone
-from rest_framework_simplejwt.tokens import RefreshToken
+from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 
 from apps.accounts.models import SignIn, User
 from apps.accounts.scope import SessionExpiredError
@@ -11,8 +10,14 @@ from apps.accounts.throttling import SIGN_IN_LIMITS, delete_attempts, record_att
 from apps.accounts.tokens import TokenPair, create_token_pair, decode_token
 from apps.common.database import system_scope
 from apps.common.errors import UnauthorizedError
+from apps.common.rate_limit import enforce_rate_limit
 
 REFRESH_RETRY_WINDOW = timedelta(seconds=60)
+
+
+class InvalidCredentialsError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("invalid_credentials", "The email or password is not correct.")
 
 
 def verify_credentials(*, email: str, password: str, client_address: str) -> User:
@@ -21,20 +26,26 @@ def verify_credentials(*, email: str, password: str, client_address: str) -> Use
     with system_scope():
         user = authenticate(username=email, password=password)
     if user is None:
-        raise UnauthorizedError("invalid_credentials", "The email or password is not correct.")
+        raise InvalidCredentialsError
     delete_attempts(attempt_ids)
     return user
 
 
 @system_scope()
 def create_sign_in(*, user: User) -> TokenPair:
-    update_last_login(User, user)
+    # The password can change while it is being verified. The update locks the row, so a change
+    # either precedes this check or revokes the new sign-in.
+    user.last_login = timezone.now()
+    unchanged_user = User.objects.filter(id=user.id, password=user.password)
+    if not unchanged_user.update(last_login=user.last_login):
+        raise InvalidCredentialsError
     return create_token_pair(SignIn.objects.create(user=user))
 
 
 def refresh_sign_in(*, refresh: str) -> TokenPair:
     """Rotate the refresh token. Reuse after REFRESH_RETRY_WINDOW revokes the sign-in."""
     claims = decode_token(RefreshToken, refresh)
+    enforce_rate_limit(f"sign_in:{claims.sign_in_id}")
     with system_scope():
         sign_ins = SignIn.objects.select_for_update(of=["self"]).filter(user__is_active=True)
         sign_in = sign_ins.filter(id=claims.sign_in_id).first()
@@ -58,8 +69,10 @@ def refresh_sign_in(*, refresh: str) -> TokenPair:
 
 
 @system_scope()
-def revoke_sign_in(*, refresh: str) -> None:
-    SignIn.objects.filter(id=decode_token(RefreshToken, refresh).sign_in_id).delete()
+def revoke_sign_in(*, refresh: str = "", access: str = "") -> None:
+    """Revoke the sign-in of `refresh` or, without it, of `access`."""
+    claims = decode_token(RefreshToken, refresh) if refresh else decode_token(AccessToken, access)
+    SignIn.objects.filter(id=claims.sign_in_id).delete()
 
 
 def revoke_user_sign_ins(*, user: User) -> None:

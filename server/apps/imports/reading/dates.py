@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from contextlib import suppress
 from datetime import UTC, date, datetime, time
 
+from apps.common.dates import MAX_YEAR, MIN_YEAR
 from apps.imports.errors import InvalidValueError
 from apps.imports.reading.formats import DateOrder, Notation
 
@@ -16,7 +17,6 @@ YEAR_FIRST_PATTERN = re.compile(r"(\d{4})[-/.년年] ?(\d\d?)[-/.월月] ?(\d\d?
 COMPACT_PATTERN = re.compile(r"(\d{4})(\d\d)(\d\d)")
 YEAR_LAST_PATTERN = re.compile(r"(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)\.?")
 MONTH_NAME_FORMATS = ("%d %b %Y", "%d %B %Y", "%b %d %Y", "%B %d %Y", "%Y %b %d", "%d %b %y")
-MIN_YEAR, MAX_YEAR = 1950, 2199
 # A delivery without a time of day is stored at noon UTC, which is that date almost everywhere.
 DEFAULT_TIME = time(12, tzinfo=UTC)
 

@@ -4,10 +4,10 @@ from uuid import UUID
 from django.db import transaction
 
 from apps.accounts.models import User
-from apps.attachments.messages import get_or_create_by_client_id
 from apps.catalog.selectors import get_product
 from apps.common.database import get_next_sequence_value
 from apps.common.errors import InvalidFieldError, get_or_not_found
+from apps.common.idempotency import get_or_create_by_client_id
 from apps.inquiries.models import MAX_SUBJECT_LENGTH, Inquiry, InquiryType
 from apps.inquiries.selectors import filter_inquiries
 from apps.inquiries.services.threads import add_message

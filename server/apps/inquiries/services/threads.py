@@ -5,9 +5,10 @@ from django.db import transaction
 
 from apps.accounts.changes import Resource, publish_company_change
 from apps.accounts.models import Role, User
-from apps.attachments.messages import build_preview, get_or_create_by_client_id
+from apps.attachments.messages import build_preview
 from apps.attachments.services import claim_attachments
 from apps.common.errors import ConflictError, ForbiddenError, InvalidFieldError, get_or_not_found
+from apps.common.idempotency import get_or_create_by_client_id
 from apps.inquiries.models import Inquiry, InquiryMessage, InquiryStatus, InquiryType
 from apps.inquiries.selectors import filter_inquiries
 from apps.inquiries.statuses import can_close, get_status_after_reply

@@ -4,6 +4,7 @@ from typing import Any
 from django.utils import timezone
 from rest_framework import serializers
 
+from apps.common.serializers import BoundedDateTimeField
 from apps.imports.columns import EmptyCell, TextColumn
 from apps.imports.errors import InvalidValueError
 from apps.imports.layouts import LAYOUTS, Kind
@@ -47,7 +48,7 @@ class ColumnField(serializers.CharField):
         return text
 
 
-class InstantField(serializers.DateTimeField):
+class InstantField(BoundedDateTimeField):
     """Requires an offset, because a local time read as UTC would be hours wrong."""
 
     def enforce_timezone(self, value: datetime) -> datetime:

@@ -5,7 +5,7 @@ from typing import Any
 from rest_framework import serializers
 
 from apps.common.errors import InvalidFieldError
-from apps.common.serializers import Serializer
+from apps.common.serializers import BoundedDateField, Serializer
 from apps.integration.serializers.fields import ColumnField, InstantField
 from apps.orders.coordinates import validate_coordinates
 from apps.orders.models import OrderStatus, ShipmentMode, Unit
@@ -32,7 +32,7 @@ class OrderLineUpsertSerializer(LineUpsertSerializer):
 
 class ShipmentLineUpsertSerializer(LineUpsertSerializer):
     lotNumber = ColumnField("lot_number")
-    bestBefore = serializers.DateField(source="best_before", required=False, allow_null=True)
+    bestBefore = BoundedDateField(source="best_before", required=False, allow_null=True)
 
 
 class CoordinatesSerializer(Serializer):
@@ -53,7 +53,7 @@ class ShipmentUpsertSerializer(Serializer):
     carrierRef = ColumnField("carrier_ref")
     destination = ColumnField("destination")
     destinationCoordinates = CoordinatesSerializer(source="*", required=False)
-    eta = serializers.DateField(required=False, allow_null=True)
+    eta = BoundedDateField(required=False, allow_null=True)
     deliveredAt = InstantField(source="delivered_at", required=False, allow_null=True)
     lines = LineListField(child=ShipmentLineUpsertSerializer(), required=False)
 
@@ -62,9 +62,9 @@ class OrderUpsertSerializer(Serializer):
     customerNumber = ColumnField("customer_number")
     appOrderNumber = ColumnField("app_order_number")
     poNumber = ColumnField("po_number")
-    orderDate = serializers.DateField(source="order_date", required=False)
+    orderDate = BoundedDateField(source="order_date", required=False)
     status = serializers.ChoiceField(OrderStatus.choices, required=False)
-    eta = serializers.DateField(required=False, allow_null=True)
+    eta = BoundedDateField(required=False, allow_null=True)
     shipTo = ColumnField("ship_to")
     lines = LineListField(child=OrderLineUpsertSerializer(), required=False, allow_empty=False)
     shipments = LineListField(

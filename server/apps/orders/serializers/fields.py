@@ -5,6 +5,7 @@ from django.db.models import Model
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from apps.common.serializers import OptionalCharField
 from apps.orders.models import OrderEvent
 from apps.orders.quantities import format_quantity, parse_quantity
 
@@ -36,17 +37,11 @@ class NullableTextField(serializers.CharField):
         return value or None
 
 
-class OptionalTextField(serializers.CharField):
-    """A request field as long as `column` of `model`. Null is stored as blank."""
+class OptionalTextField(OptionalCharField):
+    """A request field as long as `column` of `model`."""
 
     def __init__(self, model: type[Model], column: str, **kwargs: Any) -> None:
-        max_length = getattr(model, column).field.max_length
-        super().__init__(
-            max_length=max_length, required=False, allow_blank=True, allow_null=True, **kwargs
-        )
-
-    def run_validation(self, data: Any = serializers.empty) -> Any:
-        return super().run_validation("" if data is None else data)
+        super().__init__(max_length=getattr(model, column).field.max_length, **kwargs)
 
 
 class NoteField(OptionalTextField):

@@ -3,7 +3,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from apps.common.serializers import ClientIdField, Serializer
+from apps.common.serializers import BoundedDateField, ClientIdField, Serializer
 from apps.orders import transitions
 from apps.orders.models import Order, OrderStatus, Unit
 from apps.orders.serializers.documents import ShippingDocumentSerializer
@@ -99,7 +99,7 @@ class NewOrderSerializer(Serializer):
     clientId = ClientIdField(required=False)
     poNumber = OptionalTextField(Order, "po_number", source="po_number")
     shipTo = OptionalTextField(Order, "ship_to", source="ship_to")
-    requestedDate = serializers.DateField(source="requested_date", required=False, allow_null=True)
+    requestedDate = BoundedDateField(source="requested_date", required=False, allow_null=True)
     lines = LineListField(child=NewOrderLineSerializer(), allow_empty=False)
 
 
@@ -109,5 +109,5 @@ class OrderStatusChangeSerializer(Serializer):
 
 
 class OrderEtaChangeSerializer(Serializer):
-    eta = serializers.DateField(allow_null=True)
+    eta = BoundedDateField(allow_null=True)
     reason = NoteField()

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from apps.common.serializers import ClientIdField, Serializer
+from apps.common.serializers import BoundedDateField, ClientIdField, Serializer
 from apps.orders.models import Shipment, ShipmentLine, ShipmentMode, Unit
 from apps.orders.serializers.fields import (
     LineListField,
@@ -56,14 +56,14 @@ class NewShipmentLineSerializer(Serializer):
     orderLineId = serializers.UUIDField(source="order_line_id")
     quantity = QuantityField()
     lotNumber = OptionalTextField(ShipmentLine, "lot_number", source="lot_number")
-    bestBefore = serializers.DateField(source="best_before", required=False, allow_null=True)
+    bestBefore = BoundedDateField(source="best_before", required=False, allow_null=True)
 
 
 class ShipmentValuesSerializer(Serializer):
     number = OptionalTextField(Shipment, "number")
     carrierRef = OptionalTextField(Shipment, "carrier_ref", source="carrier_ref")
     destination = NewDestinationSerializer(source="*", required=False)
-    eta = serializers.DateField(required=False, allow_null=True)
+    eta = BoundedDateField(required=False, allow_null=True)
     lines = LineListField(child=NewShipmentLineSerializer(), required=False)
 
 

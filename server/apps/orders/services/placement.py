@@ -13,6 +13,7 @@ from apps.accounts.models import User
 from apps.catalog.models import Product
 from apps.common.database import get_next_sequence_value, system_scope
 from apps.common.errors import ApplicationError, InvalidFieldError
+from apps.common.idempotency import get_or_create_by_client_id
 from apps.notifications.services import notify_manager
 from apps.orders.alerts import build_new_order_alert
 from apps.orders.models import Order, OrderEventKind, OrderLine
@@ -37,7 +38,7 @@ def place_order(
     requested_date: date | None = None,
 ) -> tuple[Order, bool]:
     """Return the order and whether it is new. A repeated `client_id` returns the stored order."""
-    defaults: dict[str, Any] = {
+    values: dict[str, Any] = {
         "number": generate_app_number,
         "company_id": customer.company_id,
         "order_date": timezone.localdate(),
@@ -45,8 +46,8 @@ def place_order(
         "ship_to": ship_to,
         "requested_date": requested_date,
     }
-    order, is_created = Order.objects.get_or_create(
-        defaults, placed_by=customer, client_id=client_id or uuid4().hex
+    order, is_created = get_or_create_by_client_id(
+        Order.objects.all(), placed_by=customer, client_id=client_id or uuid4().hex, values=values
     )
     if not is_created:
         return order, False

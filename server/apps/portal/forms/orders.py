@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from django import forms
 
+from apps.common.dates import validate_year
 from apps.orders.models import DocumentKind, Order, Unit
 from apps.orders.quantities import parse_quantity
 from apps.orders.transitions import get_next_statuses
@@ -58,6 +59,7 @@ class EtaForm(forms.Form):
         label="ETA",
         required=False,
         widget=DateInput,
+        validators=[validate_year],
         help_text="Leave it empty if the date is not known.",
     )
     reason = NoteField()

@@ -2,6 +2,7 @@ from typing import Any
 
 from django import forms
 
+from apps.common.dates import validate_year
 from apps.orders.models import Order, Shipment, ShipmentMode
 from apps.orders.quantities import format_quantity
 from apps.portal.forms.orders import ClientIdField, NoteField, QuantityField
@@ -12,7 +13,7 @@ class ShipmentLineForm(forms.Form):
     order_line_id = forms.UUIDField(error_messages={"required": "Choose an item."})
     quantity = QuantityField(error_messages={"required": "Enter a quantity."})
     lot_number = forms.CharField(max_length=60, required=False)
-    best_before = forms.DateField(required=False)
+    best_before = forms.DateField(required=False, validators=[validate_year])
 
 
 class ShipmentLinesField(forms.Field):
@@ -32,7 +33,7 @@ class ShipmentForm(forms.Form):
     number = forms.CharField(max_length=60, required=False, help_text="Assigned if left empty.")
     mode = forms.ChoiceField(choices=ShipmentMode.choices)
     carrier_ref = forms.CharField(label="Carrier reference", max_length=60, required=False)
-    eta = forms.DateField(label="ETA", required=False, widget=DateInput)
+    eta = forms.DateField(label="ETA", required=False, widget=DateInput, validators=[validate_year])
     destination_name = forms.CharField(label="Destination", max_length=300, required=False)
     destination_lat = forms.FloatField(label="Latitude", required=False)
     destination_lng = forms.FloatField(label="Longitude", required=False)

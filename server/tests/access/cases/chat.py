@@ -5,6 +5,7 @@ CASES = [
         "GET /chat",
         lambda tenant: ApiRequest(f"/chat?companyId={tenant.company.id}"),
         expect_company_members(200),
+        variant="companyId",
     ),
     AccessCase(
         "GET /conversations", lambda tenant: ApiRequest("/conversations"), expect_app_users(200)

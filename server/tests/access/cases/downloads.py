@@ -11,6 +11,7 @@ from tests.attachments.factories import AttachmentFactory
 from tests.catalog.factories import TechFileFactory
 from tests.orders.factories import ShippingDocumentFactory
 from tests.support.api import ApiClient
+from tests.support.files import build_image_content, build_upload
 
 FILE_OPERATION = "GET /files/{kind}/{file_id}"
 OWNER_ONLY = expect_statuses(customer=200, other_customer=404, manager=404, other_manager=404)
@@ -25,6 +26,15 @@ def build_sent_attachment_request(tenant):
         uploader=tenant.customer, company=tenant.company, attached_at=timezone.now()
     )
     return ApiRequest(f"/files/attachment/{attachment.id}")
+
+
+def build_thumbnail_request(tenant):
+    attachment = AttachmentFactory(
+        uploader=tenant.customer,
+        company=tenant.company,
+        thumbnail=build_upload("photo.jpg", build_image_content()),
+    )
+    return ApiRequest(f"/files/attachment/{attachment.id}?thumbnail=true")
 
 
 def build_update_request(tenant):
@@ -60,6 +70,9 @@ CASES = [
         OWNER_ONLY,
         variant="unused attachment",
     ),
+    AccessCase(
+        FILE_OPERATION, build_thumbnail_request, expect_company_members(200), variant="thumbnail"
+    ),
     AccessCase("GET /downloads", lambda tenant: ApiRequest("/downloads"), expect_app_users(200)),
     AccessCase(
         "GET /downloads/withdrawn",
@@ -72,6 +85,7 @@ CASES = [
             "/downloads", {"sourceType": "shipping_doc", "sourceId": create_document(tenant).id}
         ),
         expect_company_members(201),
+        variant="sourceId",
     ),
     AccessCase("PATCH /downloads/{download_id}", build_update_request, OWNER_ONLY),
 ]

@@ -36,6 +36,7 @@ CASES = [
         "GET /inquiries/counts",
         lambda tenant: ApiRequest(f"/inquiries/counts?companyId={tenant.company.id}"),
         expect_company_members(200),
+        variant="companyId",
     ),
     AccessCase(
         "POST /inquiries", build_claim_request, expect_company_customer(201), variant="orderId"

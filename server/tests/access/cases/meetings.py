@@ -24,6 +24,7 @@ CASES = [
         "POST /meetings",
         lambda tenant: ApiRequest("/meetings", build_meeting_body(tenant.company)),
         expect_company_manager(201),
+        variant="companyId",
     ),
     AccessCase("GET /meetings/{meeting_id}", build_meeting_request, expect_company_members(200)),
     AccessCase("PATCH /meetings/{meeting_id}", build_meeting_request, expect_company_manager(200)),

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tests.access.matrix import AccessCase, ApiRequest, expect_signed_in
+from tests.notifications.factories import NotificationFactory
 
 CASES = [
     AccessCase(
@@ -8,8 +9,11 @@ CASES = [
     ),
     AccessCase(
         "POST /notifications/ack",
-        lambda tenant: ApiRequest("/notifications/ack", {"ids": [uuid4()]}),
+        lambda tenant: ApiRequest(
+            "/notifications/ack", {"ids": [NotificationFactory(user=tenant.customer).id]}
+        ),
         expect_signed_in(204),
+        variant="ids",
     ),
     AccessCase(
         "PUT /devices/{push_token}",

@@ -10,7 +10,13 @@ from tests.access.matrix import (
     expect_statuses,
 )
 from tests.catalog.factories import ProductFactory
-from tests.orders.factories import PDF_BYTES, OrderFactory, ShipmentFactory, ShippingDocumentFactory
+from tests.orders.factories import (
+    PDF_BYTES,
+    OrderFactory,
+    OrderLineFactory,
+    ShipmentFactory,
+    ShippingDocumentFactory,
+)
 
 
 def create_order(tenant):
@@ -30,7 +36,34 @@ def create_document_url(tenant):
     return f"/orders/{document.order_id}/documents/{document.id}"
 
 
+def build_foreign_lines():
+    return [{"orderLineId": OrderLineFactory().id, "quantity": "1"}]
+
+
 CASES = [
+    AccessCase(
+        "POST /orders/{order_id}/shipments",
+        lambda tenant: ApiRequest(
+            f"{create_order_url(tenant)}/shipments",
+            {"mode": "truck", "lines": build_foreign_lines()},
+        ),
+        expect_company_manager(404),
+        variant="orderLineId of a third company",
+    ),
+    AccessCase(
+        "PATCH /shipments/{shipment_id}",
+        lambda tenant: ApiRequest(create_shipment_url(tenant), {"lines": build_foreign_lines()}),
+        expect_company_manager(404),
+        variant="orderLineId of a third company",
+    ),
+    AccessCase(
+        "DELETE /orders/{order_id}/documents/{document_id}",
+        lambda tenant: ApiRequest(
+            f"{create_order_url(tenant)}/documents/{ShippingDocumentFactory().id}"
+        ),
+        expect_company_manager(404),
+        variant="document of a third company",
+    ),
     AccessCase("GET /orders", lambda tenant: ApiRequest("/orders"), expect_app_users(200)),
     AccessCase(
         "GET /orders",
