@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 from uuid import uuid4
 
 from django.db import transaction
+from django.db.models import OuterRef, Subquery
 from django.utils import timezone
 
 from apps.accounts.changes import Resource, publish_company_change
@@ -76,6 +77,12 @@ def cancel_meeting(*, meeting: Meeting) -> None:
         meeting.cancelled_at = timezone.now()
         meeting.save(update_fields=["cancelled_at"])
         announce_meeting(meeting, alert_title="Meeting cancelled")
+
+
+def transfer_meetings(*, user: User) -> None:
+    """Make each company's manager the creator of the meetings that `user` created for it."""
+    manager_id = Company.objects.filter(id=OuterRef("company_id")).values("manager_id")
+    Meeting.objects.filter(created_by=user).update(created_by=Subquery(manager_id))
 
 
 def lock_meeting(meeting: Meeting) -> None:

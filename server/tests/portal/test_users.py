@@ -2,7 +2,8 @@ import pytest
 
 from apps.accounts.models import SignIn, User
 from apps.privacy.models import DeletionRequest
-from tests.accounts.factories import AdminFactory, CustomerFactory, ManagerFactory
+from tests.accounts.factories import AdminFactory, CompanyFactory, CustomerFactory, ManagerFactory
+from tests.meetings.factories import MeetingFactory
 from tests.portal.support import build_url, get_errors, get_message_texts
 
 ADD_URL = "/admin/accounts/user/add/"
@@ -170,3 +171,14 @@ def test_history_lists_change(portal, customer):
     portal.post(build_url("accounts_user_deactivate", customer))
 
     assert "Deactivate user" in portal.get(build_url("accounts_user_history", customer)).text
+
+
+def test_meeting_stays_listed_when_its_creator_becomes_a_customer(portal, customer_api, company):
+    former_manager = ManagerFactory()
+    meeting = MeetingFactory(company=company, created_by=former_manager)
+    fields = build_fields(former_manager, role="customer", company=CompanyFactory().id)
+
+    portal.post(build_url("accounts_user_change", former_manager), fields)
+
+    [listed] = customer_api.get("/meetings").json()["results"]
+    assert (listed["id"], listed["createdBy"]["id"]) == (str(meeting.id), str(company.manager_id))

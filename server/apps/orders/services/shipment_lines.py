@@ -5,7 +5,7 @@ from decimal import Decimal
 from typing import NotRequired, TypedDict
 from uuid import UUID
 
-from apps.common.errors import InvalidFieldError, get_or_not_found
+from apps.common.errors import InvalidFieldError, NotFoundError
 from apps.orders.models import OrderLine, Shipment, ShipmentLine
 from apps.orders.quantities import format_quantity
 
@@ -22,9 +22,11 @@ def replace_shipment_lines(shipment: Shipment, lines: Sequence[ShipmentLineValue
     order_line_ids = set(shipment.order.lines.values_list("id", flat=True))
     for index, line in enumerate(lines):
         if line["order_line_id"] not in order_line_ids:
+            message = "Choose an item of this order."
             company_lines = OrderLine.objects.filter(order__company_id=shipment.company_id)
-            get_or_not_found(company_lines, id=line["order_line_id"])
-            raise InvalidFieldError(f"lines.{index}.orderLineId", "Choose an item of this order.")
+            if not company_lines.filter(id=line["order_line_id"]).exists():
+                raise NotFoundError(message)
+            raise InvalidFieldError(f"lines.{index}.orderLineId", message)
 
     new_lines = [ShipmentLine(shipment=shipment, **line) for line in lines]
     if count_line_values(new_lines) == count_line_values(shipment.lines.all()):

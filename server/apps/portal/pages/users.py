@@ -5,6 +5,7 @@ from django import forms
 from apps.accounts.models import Company, Role, User
 from apps.accounts.services.passwords import invite_user
 from apps.accounts.services.users import create_user, deactivate_user, reactivate_user, update_user
+from apps.meetings.services import transfer_meetings
 from apps.portal.forms.accounts import NewUserForm, SuccessorForm, UserForm
 from apps.portal.pages.base import AddPage, RecordFormPage
 from apps.portal.pages.companies import PREVIEW_ROW_COUNT
@@ -60,6 +61,9 @@ class EditUserPage(UserPage):
         if form.cleaned_data["role"] != Role.ADMIN:
             require_other_administrator(user=self.record)
         update_user(user=self.record, **form.cleaned_data)
+        if self.record.role == Role.CUSTOMER:
+            # Row policies hide a customer from other companies, and with them their meetings.
+            transfer_meetings(user=self.record)
 
 
 class InviteUserPage(UserPage):
