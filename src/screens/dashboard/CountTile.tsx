@@ -5,7 +5,14 @@ import { IconBadge } from '../../components/IconBadge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useHasLargeText } from '../../components/useHasLargeText';
-import { colors, radii, sizes, spacing, type Tone } from '../../constants/theme';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  type Tone,
+} from '../../constants/theme';
 import { t } from '../../i18n';
 import type { IconName, LabeledAction } from '../../types/ui';
 
