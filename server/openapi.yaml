@@ -3562,9 +3562,7 @@ components:
           $ref: '#/components/schemas/InquiryType'
         subject:
           oneOf:
-          - type:
-            - string
-            - 'null'
+          - type: string
             maxLength: 120
             minLength: 3
           - type: string
@@ -3585,9 +3583,7 @@ components:
           - 'null'
           format: uuid
         lotNumber:
-          type:
-          - string
-          - 'null'
+          type: string
           maxLength: 60
         category:
           oneOf:

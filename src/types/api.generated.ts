@@ -1333,14 +1333,14 @@ export interface components {
             body: string;
             attachmentIds?: string[];
             type: components["schemas"]["InquiryType"];
-            subject?: (string | null) | string;
+            subject?: string;
             /** Format: uuid */
             productId?: string | null;
             /** Format: uuid */
             orderId?: string | null;
             /** Format: uuid */
             orderLineId?: string | null;
-            lotNumber?: string | null;
+            lotNumber?: string;
             category?: components["schemas"]["ClaimCategory"] | components["schemas"]["Null"];
         };
         NewOrderLineRequest: {

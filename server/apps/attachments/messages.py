@@ -53,7 +53,7 @@ class TrimmedTextField(serializers.CharField):
     def run_validation(self, data: Any = serializers.empty) -> Any:
         if isinstance(data, str):
             data = data.strip(JAVASCRIPT_WHITESPACE)
-        return super().run_validation(data)
+        return super().run_validation("" if data is None else data)
 
 
 class MessageBodyField(TrimmedTextField):

@@ -6,7 +6,7 @@ from apps.attachments.messages import (
     MessageSerializer,
     TrimmedTextField,
 )
-from apps.common.serializers import ClientIdField, OptionalCharField, Serializer
+from apps.common.serializers import ClientIdField, Serializer
 from apps.inquiries.models import (
     MAX_SUBJECT_LENGTH,
     MIN_SUBJECT_LENGTH,
@@ -15,10 +15,6 @@ from apps.inquiries.models import (
     InquiryStatus,
     InquiryType,
 )
-
-
-class OptionalTrimmedTextField(OptionalCharField, TrimmedTextField):
-    pass
 
 
 class InquiryCountsQuerySerializer(Serializer):
@@ -40,9 +36,11 @@ class InquiryReplySerializer(Serializer):
 
 class NewInquirySerializer(InquiryReplySerializer):
     type = serializers.ChoiceField(InquiryType.choices, source="inquiry_type")
-    subject = OptionalTrimmedTextField(
+    subject = TrimmedTextField(
         min_length=MIN_SUBJECT_LENGTH,
         max_length=MAX_SUBJECT_LENGTH,
+        required=False,
+        allow_blank=True,
         error_messages={
             "min_length": "Use at least {min_length} characters.",
             "max_length": "Use at most {max_length} characters.",
@@ -51,7 +49,9 @@ class NewInquirySerializer(InquiryReplySerializer):
     productId = serializers.UUIDField(source="product_id", required=False, allow_null=True)
     orderId = serializers.UUIDField(source="order_id", required=False, allow_null=True)
     orderLineId = serializers.UUIDField(source="order_line_id", required=False, allow_null=True)
-    lotNumber = OptionalTrimmedTextField(source="lot_number", max_length=60)
+    lotNumber = TrimmedTextField(
+        source="lot_number", max_length=60, required=False, allow_blank=True
+    )
     category = serializers.ChoiceField(ClaimCategory.choices, required=False, allow_null=True)
 
 
