@@ -6,6 +6,7 @@ from django.db import connection
 from django.test.utils import setup_databases, teardown_databases
 
 from apps.common.database import owner_connection
+from apps.common.tasks import publisher
 from tests.accounts.factories import AdminFactory, CompanyFactory, CustomerFactory
 from tests.support.api import ApiClient
 from tests.support.database import execute_sql
@@ -34,6 +35,12 @@ def owner_role(db):
 def empty_stores(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "files"
     cache.clear()
+
+
+@pytest.fixture(autouse=True)
+def closed_circuit_breaker():
+    """A simulated broker outage would otherwise drop the tasks of the tests that follow it."""
+    publisher.retry_at = 0
 
 
 @pytest.fixture
