@@ -61,6 +61,16 @@ test('uses a new clientId for text that repeats a stored message', async () => {
   expect(new Set(getClientIds()).size).toBe(2);
 });
 
+test('uses a new clientId for the same text after the input was emptied', async () => {
+  const { getClientIds } = await renderComposer();
+  await sendMessage('OK');
+  await typeMessage('');
+
+  await sendMessage('OK');
+
+  expect(new Set(getClientIds()).size).toBe(2);
+});
+
 test('uses a new clientId for changed text', async () => {
   const { getClientIds } = await renderComposer();
 

@@ -1,5 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import {
   COLLEAGUE,
@@ -13,8 +13,6 @@ import { renderScreen } from '../../../test/support/render';
 import type { ThreadMessage } from '../../types/thread';
 import { formatTime } from '../../utils/dates';
 import { MessageList } from './MessageList';
-
-jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
 async function renderMessages(messages: ThreadMessage[]) {
   await renderScreen(() => <MessageList counterpartId={MANAGER.id} messages={messages} />);
@@ -66,6 +64,7 @@ test.each([
 );
 
 test('opens a link in a message', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderMessages([createChatMessage(1, { body: 'See https://example.com/coa.' })]);
 
   await fireEventAsync.press(screen.getByRole('link'));

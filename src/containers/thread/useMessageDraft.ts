@@ -33,17 +33,17 @@ export function useMessageDraft(draftKey: string): MessageDraftControls {
     return { ...content, clientId };
   }
 
+  // Emptying the input ends the attempt: the same text typed later is another message.
+  function setBody(text: string): void {
+    if (text) updateMessageDraft(draftKey, { body: text });
+    else deleteMessageDraft(draftKey);
+  }
+
   function clear(): void {
     if (getMessageDraft(draftKey).body === body) deleteMessageDraft(draftKey);
     else updateMessageDraft(draftKey, { attempt: undefined });
     attachmentDraft.files.forEach(attachmentDraft.remove);
   }
 
-  return {
-    body,
-    setBody: (text) => updateMessageDraft(draftKey, { body: text }),
-    attachmentDraft,
-    prepareContent,
-    clear,
-  };
+  return { body, setBody, attachmentDraft, prepareContent, clear };
 }
