@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { FileRow } from '../components/FileRow';
 import type { IconButtonProps } from '../components/IconButton';
+import { ProgressBar } from '../components/ProgressBar';
 import { Text } from '../components/Text';
 import { useIsOnline } from '../hooks/connectivity';
 import { useDownloadProgress, useLocalCopy } from '../hooks/downloads';
@@ -94,11 +95,13 @@ export function DownloadRow({
       title={title}
       subtitle={subtitle ?? formatFileSize(file.sizeBytes)}
       fileName={file.fileName}
-      progress={progress}
+      progress={record ? undefined : progress}
       onPress={isIdle ? (onPress ?? actions.open) : undefined}
       action={getAction()}
       secondaryAction={extraAction ?? (canShare && !isShareOnly ? shareAction : undefined)}
     >
+      {/* In a history row, the bar replaces the status line, so that the row keeps its height. */}
+      {!isIdle && !!record && <ProgressBar progress={progress} accessibilityLabel={title} />}
       {isIdle && isSaved && (
         <Text variant="caption" color="success">
           {t('downloads.saved')}

@@ -106,7 +106,7 @@ test("the customer's reply reopens an inquiry that they closed", async ({
   await replyToInquiry(await createApiClient(company.manager), id, 'Six months.');
   const page = await openApp(company.customer, `/inquiries/${id}`);
   await getButton(page, 'Close inquiry').click();
-  await getButton(page, 'Close').last().click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close inquiry' }).click();
 
   await getTextField(page, 'Reply to reopen').fill('And in a cold store?');
   await getButton(page, 'Send').click();

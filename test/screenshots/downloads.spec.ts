@@ -4,7 +4,15 @@ import {
   downloadAndRecord,
 } from '../e2e/support/catalog';
 import { NOTIFICATIONS_DENIED } from '../e2e/support/deviceStorage';
-import { captureScreen, expect, failRequests, goOffline, holdRequests, test } from './support';
+import {
+  captureScreen,
+  expect,
+  failRequests,
+  goOffline,
+  goOnline,
+  holdRequests,
+  test,
+} from './support';
 
 const PATH = '/downloads';
 
@@ -51,6 +59,11 @@ test('downloads, each row state', async ({ openApp, company, control, createApiC
   await downloadAndRecord(page, `Download ${saved.file.file_name}`);
   await captureScreen(page, 'downloads/history');
 
+  await goOffline(page);
+  await captureScreen(page, 'downloads/offline');
+
+  await goOnline(page);
+  await expect(page.getByText(/You're offline/)).toBeHidden();
   const releaseRequests = await holdRequests(page, /^\/files\//);
   await page.getByRole('button', { name: `Download ${replaced.file.file_name}` }).click();
   await captureScreen(page, 'downloads/busy');
@@ -60,7 +73,4 @@ test('downloads, each row state', async ({ openApp, company, control, createApiC
   await failRequests(page, /^\/files\//);
   await page.getByRole('button', { name: `Download ${replaced.file.file_name}` }).click();
   await captureScreen(page, 'downloads/failed');
-
-  await goOffline(page);
-  await captureScreen(page, 'downloads/offline');
 });

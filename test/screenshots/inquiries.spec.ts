@@ -34,10 +34,10 @@ for (const { name, account, path, row } of LISTS) {
 }
 
 test('list, claims and a draft', async ({ openApp }) => {
-  const page = await openApp('customer', '/inquiries');
-  await getButton(page, 'New inquiry').click();
+  const page = await openApp('customer', '/inquiries/new');
   await page.getByRole('textbox', { name: 'Subject' }).fill('Kosher certificate');
   await getButton(page, 'Close').click();
+  await page.getByRole('tab', { name: 'Inquiries' }).click();
   await page.getByRole('tab', { name: 'C&C' }).click();
   await expect(getButton(page, /^Torn bags/)).toBeVisible();
   await captureScreen(page, 'inquiries/list-claims');
@@ -49,7 +49,8 @@ test('list, empty', async ({ openApp, company }) => {
   await captureScreen(page, 'inquiries/list-empty');
 });
 
-test('list, no match', async ({ openApp, company }) => {
+test('list, no match', async ({ openApp, company, control }) => {
+  await control.createRecord('inquiries.factories.InquiryFactory', { company, status: 'closed' });
   const page = await openApp(company.customer, '/inquiries?filter=open');
   await expect(getButton(page, 'Clear filters')).toBeVisible();
   await captureScreen(page, 'inquiries/list-no-match');

@@ -28,6 +28,7 @@ test('claim, order required, order picker and details', async ({ openApp }) => {
 
   await page.getByRole('radio', { name: 'SO-10455' }).click();
   await page.getByRole('textbox', { name: 'Lot number' }).fill('L2612-04');
+  await page.getByRole('textbox', { name: 'Lot number' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'inquiries/form-claim-details');
 });
 

@@ -53,3 +53,17 @@ test('prompts for a question when there are no inquiries', async () => {
 
   expect(await screen.findByText('No inquiries — ask a question')).toBeOnTheScreen();
 });
+
+test('prompts for a first question under the open filter too', async () => {
+  const zeroCounts = { open: 0, answered: 0, closed: 0 };
+
+  await renderList(
+    { filter: 'open' },
+    {
+      'GET /inquiries': createPage([]),
+      'GET /inquiries/counts': createInquiryCounts({ qa: zeroCounts, cc: zeroCounts }),
+    },
+  );
+
+  expect(await screen.findByText('No inquiries — ask a question')).toBeOnTheScreen();
+});

@@ -25,9 +25,11 @@ function formatSegmentLabel(inquiryType: InquiryType, total: number): string {
 }
 
 export function InquiriesScreen({ navigation, route }: TabScreenProps<'Inquiries'>): ReactElement {
-  const { filter, type, statuses, getCount, select } = useInquiryFilters(route.params);
+  const { filter, type, statuses, getCount, hasInquiries, select } = useInquiryFilters(
+    route.params,
+  );
   const inquiries = useInquiries({ type, status: statuses });
-  const hasFilters = filter !== 'all' || getCount('qa') + getCount('cc') > 0;
+  const hasFilters = filter !== 'all' || hasInquiries;
   const openForm = (): void => navigation.navigate('NewInquiry', { type });
 
   function renderInquiry(inquiry: InquirySummary): ReactElement {
@@ -92,7 +94,7 @@ export function InquiriesScreen({ navigation, route }: TabScreenProps<'Inquiries
           action: { label: t(`inquiries.list.empty.${type}.action`), onPress: openForm },
         }}
         noMatch={
-          filter === 'all'
+          filter === 'all' || !hasInquiries
             ? undefined
             : {
                 title: t(`inquiries.list.noMatch.${filter}.${type}`),

@@ -46,7 +46,7 @@ test('closes an answered inquiry after a confirmation', async () => {
   const { api } = await renderThread({ status: 'answered', canClose: true });
 
   await pressButton('Close inquiry');
-  await pressButton('Close');
+  await pressButton('Close inquiry');
 
   expect(api.getRequests(STATUS_ROUTE)[0]?.body).toEqual({ status: 'closed' });
 });

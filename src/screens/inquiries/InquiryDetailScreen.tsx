@@ -64,7 +64,9 @@ export function InquiryDetailScreen({ route }: RootScreenProps<'InquiryDetail'>)
         title={data?.subject ?? t('inquiries.detail.title')}
         subtitle={data && joinDetails(identifier, getStatusPill(data.status).label)}
       />
-      <QueryView query={query}>{(inquiry) => <InquiryThread inquiry={inquiry} />}</QueryView>
+      <QueryView query={query} skeleton="thread">
+        {(inquiry) => <InquiryThread inquiry={inquiry} />}
+      </QueryView>
     </Screen>
   );
 }

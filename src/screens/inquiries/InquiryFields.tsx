@@ -16,6 +16,7 @@ const COUNTER_THRESHOLD = MAX_BODY_LENGTH * 0.9;
 
 interface InquiryFieldsProps {
   form: InquiryFormApi;
+  canChangeType: boolean;
   bodyHint?: string;
   attachmentsField: ReactNode;
 }
@@ -29,6 +30,7 @@ function formatBodyCounter(body: string): string | undefined {
 
 export function InquiryFields({
   form,
+  canChangeType,
   bodyHint,
   attachmentsField,
 }: InquiryFieldsProps): ReactElement {
@@ -46,14 +48,16 @@ export function InquiryFields({
 
   return (
     <>
-      <SegmentedControl
-        options={INQUIRY_TYPES.map((value) => ({
-          value,
-          label: t(`inquiries.typeNames.${value}`),
-        }))}
-        value={type}
-        onChange={changeType}
-      />
+      {canChangeType && (
+        <SegmentedControl
+          options={INQUIRY_TYPES.map((value) => ({
+            value,
+            label: t(`inquiries.typeNames.${value}`),
+          }))}
+          value={type}
+          onChange={changeType}
+        />
+      )}
       {type === 'qa' && (
         <FormField
           control={control}

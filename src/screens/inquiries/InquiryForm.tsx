@@ -117,6 +117,7 @@ export function InquiryForm({
         <FieldError message={form.formState.errors.root?.message} />
         <InquiryFields
           form={form}
+          canChangeType={!params?.isSampleRequest}
           bodyHint={bodyHint}
           attachmentsField={<AttachmentsField draft={attachments} isDisabled={sending.isPending} />}
         />

@@ -35,7 +35,7 @@ export function InquiryStatusControls({
     const isConfirmed = await showConfirmDialog({
       title: t('inquiries.detail.closeTitle'),
       message: closedHint,
-      confirmLabel: t('inquiries.detail.closeConfirm'),
+      confirmLabel: t('inquiries.detail.close'),
       cancelLabel: t('inquiries.detail.keepOpen'),
     });
     if (isConfirmed) closing.submit({});
@@ -76,20 +76,23 @@ export function InquiryStatusControls({
         </Text>
       )}
       {canClose && (
-        <Button
-          variant="secondary"
-          icon="checkmark-done"
-          label={t('inquiries.detail.close')}
-          isBusy={closing.isPending}
-          isDimmed={!isOnline}
-          onPress={() => void confirmClose()}
-        />
+        <View style={styles.closeButton}>
+          <Button
+            variant="secondary"
+            icon="checkmark-done"
+            label={t('inquiries.detail.close')}
+            isBusy={closing.isPending}
+            isDimmed={!isOnline}
+            onPress={() => void confirmClose()}
+          />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  closeButton: { minWidth: 180 },
   container: {
     alignItems: 'center',
     gap: spacing.sm,

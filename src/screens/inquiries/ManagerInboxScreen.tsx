@@ -29,6 +29,11 @@ export function ManagerInboxScreen({ navigation }: TabScreenProps<'Inbox'>): Rea
   const company = useCurrentUser().managedCompanies.find(({ id }) => id === companyId);
   const nowMs = useMinuteClock();
 
+  function getChipCount(chipStatus: InquiryStatus): number | undefined {
+    const count = counts ? counts.qa[chipStatus] + counts.cc[chipStatus] : 0;
+    return count > 0 ? count : undefined;
+  }
+
   function renderInquiry(inquiry: InquirySummary): ReactElement {
     const { waitingSince, lastReplyAt } = inquiry;
     return (
@@ -54,7 +59,7 @@ export function ManagerInboxScreen({ navigation }: TabScreenProps<'Inbox'>): Rea
             <Chip
               key={value}
               label={t(`inquiries.inbox.filters.${value}`)}
-              count={counts && counts.qa[value] + counts.cc[value]}
+              count={getChipCount(value)}
               isSelected={value === status}
               onPress={() => setStatus(value)}
             />

@@ -92,6 +92,14 @@ test('prefills a sample request', async () => {
   expect(await screen.findByDisplayValue('Sample: Waxy Maize Starch')).toBeOnTheScreen();
 });
 
+test('offers no claim in a sample request', async () => {
+  await renderForm({ productId: 'product-1', isSampleRequest: true });
+
+  await screen.findByLabelText('Subject');
+
+  expect(screen.queryByRole('tab', { name: 'Complaint or claim' })).toBeNull();
+});
+
 test('keeps an unsent draft when a prefilled form is edited', async () => {
   await renderForm();
   await fillForm('First draft');

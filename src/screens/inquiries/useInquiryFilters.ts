@@ -23,6 +23,8 @@ interface InquiryFilters extends Required<Selection> {
   statuses: InquiryStatus[];
   /** The number of inquiries that match `filter`; 0 until the counts have loaded. */
   getCount: (type: InquiryType) => number;
+  /** Whether the company has any inquiry, whatever the filter. False until the counts have loaded. */
+  hasInquiries: boolean;
   select: (change: Partial<Selection>) => void;
 }
 
@@ -37,8 +39,8 @@ export function useInquiryFilters(params: TabParamList['Inquiries']): InquiryFil
   const { filter } = selection;
   const statuses = STATUSES_BY_FILTER[filter];
 
-  function getCount(type: InquiryType): number {
-    return statuses.reduce((sum, status) => sum + (counts?.[type][status] ?? 0), 0);
+  function getCount(type: InquiryType, countedStatuses = statuses): number {
+    return countedStatuses.reduce((sum, status) => sum + (counts?.[type][status] ?? 0), 0);
   }
 
   const type = selection.type ?? (getCount('qa') === 0 && getCount('cc') > 0 ? 'cc' : 'qa');
@@ -47,6 +49,8 @@ export function useInquiryFilters(params: TabParamList['Inquiries']): InquiryFil
     type,
     statuses,
     getCount,
+    hasInquiries:
+      getCount('qa', STATUSES_BY_FILTER.all) + getCount('cc', STATUSES_BY_FILTER.all) > 0,
     select: (change) => setChoice({ filter, type, params, ...change }),
   };
 }

@@ -27,7 +27,7 @@ export function ProductHero({ product, description }: ProductHeroProps): ReactEl
           {name}
         </Text>
       </View>
-      {isArchived && <Pill label={t('products.archived')} tone="neutral" />}
+      {isArchived && <Pill label={t('products.archived')} tone="orange" />}
       <TagList labels={[...industries, ...applications]} />
       {!!description && <Text>{description}</Text>}
     </Panel>

@@ -32,7 +32,7 @@ export function ProductRow({ product, onPress, onBookmarkChange }: ProductRowPro
             <Text variant="caption">{joinDetails(code, form)}</Text>
           </View>
           {isArchived ? (
-            <Pill label={t('products.archived')} tone="neutral" />
+            <Pill label={t('products.archived')} tone="orange" />
           ) : (
             <TagList labels={applications.slice(0, MAX_TAG_COUNT)} />
           )}
