@@ -10,8 +10,6 @@ import { useHasLargeText } from './useHasLargeText';
 interface StripedRowProps {
   title: string;
   pill: PillProps;
-  /** Defaults to the pill's tone. */
-  stripeTone?: Tone;
   summary?: string;
   /** Bottom left. */
   caption?: string;
@@ -25,7 +23,6 @@ interface StripedRowProps {
 export function StripedRow({
   title,
   pill,
-  stripeTone = pill.tone,
   summary,
   caption,
   highlight,
@@ -35,7 +32,7 @@ export function StripedRow({
   const isStacked = useHasLargeText();
   return (
     <Touchable feedback="highlight" onPress={() => void onPress()} style={styles.row}>
-      <View style={[styles.stripe, { backgroundColor: tones[stripeTone].foreground }]} />
+      <View style={[styles.stripe, { backgroundColor: tones[pill.tone].foreground }]} />
       <View style={styles.content}>
         <View style={isStacked ? styles.stack : styles.line}>
           <Text variant="row" numberOfLines={isStacked ? 4 : 2} style={!isStacked && styles.title}>

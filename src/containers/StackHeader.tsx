@@ -8,13 +8,10 @@ import { t } from '../i18n';
 interface StackHeaderProps extends Omit<HeaderProps, 'left'> {
   /** Forms use `close`. */
   leftButton?: 'back' | 'close';
-  /** Replaces the default of going back. */
-  onLeftPress?: () => void;
 }
 
 export function StackHeader({
   leftButton = 'back',
-  onLeftPress,
   ...headerProps
 }: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
@@ -25,7 +22,7 @@ export function StackHeader({
         <IconButton
           icon={leftButton === 'back' ? 'chevron-back' : 'close'}
           accessibilityLabel={t(`common.actions.${leftButton}`)}
-          onPress={onLeftPress ?? navigation.goBack}
+          onPress={navigation.goBack}
         />
       }
     />

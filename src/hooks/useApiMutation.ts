@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { isApiError } from '../services/api/apiError';
-import { getErrorMessage, getFieldErrors } from '../services/api/errorMessage';
+import { getErrorMessage } from '../services/api/errorMessage';
 import { checkOnline, showRetryToast } from '../services/networkToasts';
 import { showErrorToast } from '../utils/toast';
 
@@ -34,7 +34,6 @@ export interface ApiMutation<Result, Variables = void> {
   error: Error | null;
   /** The message of a 4xx response. Other failures show a retry toast. */
   errorMessage: string | undefined;
-  fieldErrors: Record<string, string>;
   reset: () => void;
 }
 
@@ -90,6 +89,5 @@ export function useApiMutation<Result, Variables = void, Context = unknown>({
 
   const { isPending, isSuccess, variables, error, reset } = mutation;
   const errorMessage = isApiError(error, 'refused') ? getErrorMessage(error) : undefined;
-  const fieldErrors = getFieldErrors(error);
-  return { submit, isPending, isSuccess, variables, error, errorMessage, fieldErrors, reset };
+  return { submit, isPending, isSuccess, variables, error, errorMessage, reset };
 }

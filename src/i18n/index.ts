@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import { en } from '../locales/en';
 
@@ -9,11 +8,11 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
 // Hermes has no Intl.PluralRules, so i18next applies its built-in one/other rule, which is correct
 // for English. A language with other plural categories requires a polyfill.
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,

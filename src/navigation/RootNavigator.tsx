@@ -4,6 +4,7 @@ import { Activity, useEffect, useState, type ReactElement } from 'react';
 import { ScreenVisibilityContext } from '../components/ModalWindow';
 import { useSession } from '../hooks/session';
 import { AdministratorScreen } from '../screens/auth/AdministratorScreen';
+import { getAccessKey } from '../services/session/getAccessKey';
 import { closeDialog } from '../utils/dialog';
 import { AuthNavigator } from './AuthNavigator';
 import { getLinkingOptions } from './linking';
@@ -37,10 +38,7 @@ export function RootNavigator(): ReactElement {
       {user && (
         // After session expiry the screens stay hidden with their state and without their effects,
         // so the same user returns to them. The key discards them for any other identity.
-        <Activity
-          key={[user.id, user.role, user.company?.id].join()}
-          mode={isSignedIn ? 'visible' : 'hidden'}
-        >
+        <Activity key={getAccessKey(user)} mode={isSignedIn ? 'visible' : 'hidden'}>
           {user.role === 'admin' ? (
             <AdministratorScreen />
           ) : (

@@ -36,6 +36,7 @@ export function createServices(
     api,
     tokenManager,
     queryPersistence,
+    reportError,
   });
 
   const coreServices: CoreServices = {

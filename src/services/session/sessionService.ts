@@ -5,8 +5,9 @@ import type { Me } from '../../types/api';
 import { logIn, type Credentials } from '../api/auth';
 import type { ApiClient } from '../api/client';
 import { fetchTokenOwner } from '../api/me';
-import { createErrorReporter } from '../errorReporter';
+import type { ErrorReporter } from '../errorReporter';
 import type { QueryPersistence } from '../query/queryPersistence';
+import { getAccessKey } from './getAccessKey';
 import { revokeSignIn } from './revokeSignIn';
 import type { TokenManager } from './tokenManager';
 import { loadUser, saveUser } from './userStorage';
@@ -28,14 +29,7 @@ interface SessionServiceOptions {
   api: ApiClient;
   tokenManager: TokenManager;
   queryPersistence: QueryPersistence;
-}
-
-function hasSameAccess(previousUser: Me | null, user: Me): boolean {
-  return (
-    previousUser?.id === user.id &&
-    previousUser.role === user.role &&
-    previousUser.company?.id === user.company?.id
-  );
+  reportError: ErrorReporter;
 }
 
 export function createSessionService({
@@ -43,8 +37,8 @@ export function createSessionService({
   api,
   tokenManager,
   queryPersistence,
+  reportError,
 }: SessionServiceOptions): SessionService {
-  const reportError = createErrorReporter(adapters.crashReporter);
   let restoration: Promise<void> | undefined;
 
   async function removeSignIn(): Promise<void> {
@@ -75,7 +69,8 @@ export function createSessionService({
     async signIn(credentials) {
       const tokens = await logIn(api, credentials);
       const user = await fetchTokenOwner(api, tokens.access);
-      if (!hasSameAccess(useSessionStore.getState().user, user)) {
+      const previousUser = useSessionStore.getState().user;
+      if (!previousUser || getAccessKey(previousUser) !== getAccessKey(user)) {
         await wipeUserData(adapters, queryPersistence);
       }
       await saveUser(user);
