@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { closeDialog, showConfirmDialog } from '../utils/dialog';
+import { showConfirmDialog } from '../utils/dialog';
 import { showSuccessToast } from '../utils/toast';
 import { DialogHost } from './DialogHost';
 import { ScreenVisibilityContext } from './ModalWindow';
@@ -22,10 +22,7 @@ function Subject({ isOpen, onClose = () => {} }: { isOpen: boolean; onClose?: ()
   );
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  closeDialog(false);
-});
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('Android back calls onClose', () => {

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { useSessionStore } from '../../src/stores/session';
 import { resetUserStores } from '../../src/stores/userStore';
+import { closeDialog } from '../../src/utils/dialog';
 
 // The preset reports version 1000.0.0, for which React Navigation loads a deprecated module.
 const [major, minor] = jest
@@ -19,5 +20,6 @@ beforeEach(async () => {
   focusManager.setFocused(true);
   useSessionStore.setState(useSessionStore.getInitialState());
   resetUserStores();
+  closeDialog(false);
   await AsyncStorage.clear();
 });
