@@ -19,7 +19,7 @@ interface EventDescription {
   tone: Tone;
   title: string;
   summary: string;
-  location?: string;
+  location: string;
   companyName: string;
 }
 
@@ -40,6 +40,7 @@ function describeDelivery(delivery: DeliveryEvent): EventDescription {
     ...DELIVERY_APPEARANCES[state],
     title: t(`calendar.delivery.${state}`, { number: delivery.orderNumber }),
     summary: formatProductSummary(delivery),
+    location: delivery.destination,
     companyName: delivery.companyName,
   };
 }

@@ -70,6 +70,14 @@ test.each([
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
 
+test('a delivery names its product and destination', async () => {
+  await renderCalendar([createDeliveryEvent()]);
+
+  await selectDay(/January 14/);
+
+  expect(screen.getByText('Waxy Maize Starch · Busan plant')).toBeOnTheScreen();
+});
+
 test('a day with 300 events mounts only the first rows', async () => {
   await renderCalendar(
     Array.from({ length: 300 }, (_, index) => createDeliveryEvent({ id: `shipment-${index}` })),

@@ -19,6 +19,7 @@ async function renderMeeting(meeting = createMeeting(), user = createCustomer())
   return context;
 }
 
+/** The last match, because the dialog repeats the label of the button that opens it. */
 async function pressButton(name: string) {
   await fireEventAsync.press(screen.getAllByRole('button', { name }).at(-1)!);
 }
@@ -53,6 +54,17 @@ test('a failed share shows an error', async () => {
   await pressButton('Add to calendar');
 
   expect(await screen.findByText("Couldn't share this meeting")).toBeOnTheScreen();
+});
+
+test.each([
+  ['Chat with Marco Bellini', createCustomer()],
+  ['Chat with Northgate Bakery', createManager()],
+])('"%s" opens the chat with the other party', async (name, user) => {
+  const { onNavigate } = await renderMeeting(createMeeting(), user);
+
+  await pressButton(name);
+
+  expect(onNavigate).toHaveBeenCalledWith('Chat', { companyId: 'company-1' });
 });
 
 test.each(['Edit', 'Cancel meeting'])('a customer has no "%s"', async (name) => {
