@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
@@ -8,6 +8,9 @@ import { t } from '../../../i18n';
 import type { OrderLine, ShipmentLine } from '../../../types/orders';
 import { formatQuantity, joinDetails } from '../../../utils/format';
 import { isSameQuantity } from '../../../utils/quantityMath';
+
+/** A longer quantity gets its own line: a number split across two lines reads as another number. */
+const MAX_INLINE_QUANTITY_LENGTH = 13;
 
 function formatLots(line: OrderLine, shipmentLines: ShipmentLine[]): string | undefined {
   const lotNumbers = shipmentLines
@@ -33,6 +36,14 @@ interface ItemRowProps {
 export function ItemRow({ line, shipmentLines }: ItemRowProps): ReactElement {
   const navigation = useNavigation();
   const lots = formatLots(line, shipmentLines);
+  const quantityText = formatQuantity(line.quantity, line.unit);
+  const { fontScale } = useWindowDimensions();
+  const isQuantityInline = quantityText.length * fontScale <= MAX_INLINE_QUANTITY_LENGTH;
+  const quantity = (
+    <Text variant="bodyStrong" isTabular>
+      {quantityText}
+    </Text>
+  );
   const openProduct = (): void =>
     navigation.navigate('ProductDetail', { productId: line.productId });
 
@@ -43,18 +54,12 @@ export function ItemRow({ line, shipmentLines }: ItemRowProps): ReactElement {
         line.productCode,
         shipmentLines.length > 0 && formatShippedQuantity(line),
       )}
-      right={
-        <Text variant="bodyStrong" align="right" isTabular style={styles.quantity}>
-          {formatQuantity(line.quantity, line.unit)}
-        </Text>
-      }
+      right={isQuantityInline && quantity}
+      hasChevron={false}
       onPress={line.isProductArchived ? undefined : openProduct}
     >
       {!!lots && <Text variant="caption">{lots}</Text>}
+      {!isQuantityInline && quantity}
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  quantity: { maxWidth: '45%' },
-});

@@ -49,9 +49,9 @@ export function ShipmentLineRow({ line, documents }: ShipmentLineRowProps): Reac
 
   return (
     <View style={styles.row}>
-      <View accessible style={styles.line}>
-        <Text style={styles.fill}>{line.productName}</Text>
-        <Text variant="bodyStrong" align="right" isTabular style={styles.quantity}>
+      <View accessible style={styles.product}>
+        <Text style={styles.productName}>{line.productName}</Text>
+        <Text variant="bodyStrong" isTabular>
           {formatQuantity(line.quantity, line.unit)}
         </Text>
       </View>
@@ -74,6 +74,8 @@ const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: sizes.rowPadding, paddingVertical: spacing.md },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   fill: { flex: 1 },
-  quantity: { maxWidth: '45%' },
+  // A long quantity wraps as a whole, below the name.
+  product: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  productName: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   certificate: { maxWidth: '55%', marginRight: -spacing.sm, marginBottom: -spacing.sm },
 });
