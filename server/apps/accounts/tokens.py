@@ -38,7 +38,7 @@ def verify_signature(token_class: type[Token], encoded: Any) -> Token:
 
 def decode_token(token_class: type[Token], encoded: str) -> TokenClaims:
     try:
-        token = verify_signature(token_class, encoded)
+        token = verify_signature(token_class, encoded)  # type: ignore[arg-type]
         token.check_exp(current_time=timezone.now())
     except TokenError as error:
         raise SessionExpiredError from error

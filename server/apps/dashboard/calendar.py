@@ -3,7 +3,7 @@
 from datetime import UTC, date, datetime, time, timedelta, timezone, tzinfo
 from typing import Any
 
-from django.db.models import Exists, F, OuterRef, Q
+from django.db.models import Exists, F, OuterRef, Q, QuerySet
 
 from apps.accounts.models import User
 from apps.meetings.models import Meeting
@@ -17,7 +17,7 @@ Delivery = dict[str, Any]
 CalendarEvent = Meeting | Delivery
 
 # Built once. Each use adds the filter on the user's companies.
-SHIPMENT_DELIVERIES = (
+SHIPMENT_DELIVERIES: QuerySet[Shipment, Any] = (
     Shipment.objects.filter(voided_at=None)
     .exclude(order__status=OrderStatus.CANCELLED)
     .order_by("eta", "id")
@@ -34,7 +34,7 @@ SHIPMENT_DELIVERIES = (
     )
 )
 # An order stands for its own delivery when none of its shipments has an ETA.
-ORDER_DELIVERIES = (
+ORDER_DELIVERIES: QuerySet[Order, Any] = (
     Order.objects.exclude(status=OrderStatus.CANCELLED)
     .exclude(
         Exists(Shipment.objects.filter(order=OuterRef("id"), voided_at=None, eta__isnull=False))

@@ -57,7 +57,10 @@ def get_order(*, user: User, order_id: UUID) -> Order:
 
 
 def list_order_summaries(*, user: User, **filters: Any) -> QuerySet[Order, Any]:
-    return list_orders(user=user, **filters).values(*rows.SUMMARY_COLUMNS)
+    summaries: QuerySet[Order, Any] = list_orders(user=user, **filters).values(
+        *rows.SUMMARY_COLUMNS
+    )
+    return summaries
 
 
 def get_order_detail(*, user: User, order_id: UUID) -> rows.Row:
