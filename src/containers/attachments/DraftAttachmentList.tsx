@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Group } from '../../components/Card';
@@ -18,6 +18,7 @@ export function DraftAttachmentList({
   layout = 'rows',
   isDisabled,
 }: DraftAttachmentListProps): ReactElement | null {
+  const stripRef = useRef<ScrollView>(null);
   if (files.length === 0) return null;
   const rowProps = { retry, remove, isDisabled };
 
@@ -32,7 +33,10 @@ export function DraftAttachmentList({
   }
   return (
     <ScrollView
+      ref={stripRef}
       horizontal
+      // Shows the file that was just added.
+      onContentSizeChange={() => stripRef.current?.scrollToEnd()}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}

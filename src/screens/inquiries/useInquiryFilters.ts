@@ -23,7 +23,7 @@ interface InquiryFilters extends Required<Selection> {
   statuses: InquiryStatus[];
   /** The number of inquiries that match `filter`; 0 until the counts have loaded. */
   getCount: (type: InquiryType) => number;
-  /** Whether the company has any inquiry, whatever the filter. False until the counts have loaded. */
+  /** Whether the company has any inquiry, whatever the filter. Assumed until the counts load. */
   hasInquiries: boolean;
   select: (change: Partial<Selection>) => void;
 }
@@ -43,14 +43,15 @@ export function useInquiryFilters(params: TabParamList['Inquiries']): InquiryFil
     return countedStatuses.reduce((sum, status) => sum + (counts?.[type][status] ?? 0), 0);
   }
 
+  const totalCount =
+    getCount('qa', STATUSES_BY_FILTER.all) + getCount('cc', STATUSES_BY_FILTER.all);
   const type = selection.type ?? (getCount('qa') === 0 && getCount('cc') > 0 ? 'cc' : 'qa');
   return {
     filter,
     type,
     statuses,
     getCount,
-    hasInquiries:
-      getCount('qa', STATUSES_BY_FILTER.all) + getCount('cc', STATUSES_BY_FILTER.all) > 0,
+    hasInquiries: !counts || totalCount > 0,
     select: (change) => setChoice({ filter, type, params, ...change }),
   };
 }

@@ -53,10 +53,13 @@ test('offers no sample of an archived product', async () => {
   expect(screen.queryByText('Request sample')).toBeNull();
 });
 
-test('offers a manager no inquiry', async () => {
-  await renderDetail(createProduct(), createManager());
+test.each(['Ask a question', 'Bookmark Waxy Maize Starch'])(
+  'offers a manager no "%s"',
+  async (name) => {
+    await renderDetail(createProduct(), createManager());
 
-  await screen.findByText('Waxy Maize Starch');
+    await screen.findByText('Waxy Maize Starch');
 
-  expect(screen.queryByText('Ask a question')).toBeNull();
-});
+    expect(screen.queryByRole('button', { name })).toBeNull();
+  },
+);

@@ -39,7 +39,7 @@ export function ProductDetailScreen({
     <Screen>
       <StackHeader
         title={t('products.detail.title')}
-        right={product && <BookmarkButton product={product} onChange={setBookmark} />}
+        right={product && isCustomer && <BookmarkButton product={product} onChange={setBookmark} />}
       />
       {query.data && <QueryBanner query={query} />}
       {product ? (
