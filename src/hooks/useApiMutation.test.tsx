@@ -10,8 +10,10 @@ import { useClientId } from './useClientId';
 
 function CreateScreen() {
   const api = useApi();
-  const clientId = useClientId();
-  const mutation = useApiMutation({ mutationFn: () => api.post('/records', { clientId }) });
+  const getClientId = useClientId();
+  const mutation = useApiMutation({
+    mutationFn: () => api.post('/records', { clientId: getClientId('record') }),
+  });
   return (
     <>
       <Button label="Send" onPress={() => mutation.submit()} />

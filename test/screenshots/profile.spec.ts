@@ -7,7 +7,7 @@ for (const role of ['customer', 'manager'] as const) {
     await captureScreen(page, `profile/${role}`);
 
     await goOffline(page);
-    await expect(page.getByText(/You're offline/)).toBeVisible();
+    await expect(page.getByRole('status').getByText(/You're offline/)).toBeVisible();
     await captureScreen(page, `profile/${role}-offline`);
   });
 }

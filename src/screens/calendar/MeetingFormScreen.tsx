@@ -1,14 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Screen } from '../../components/Screen';
 import { QueryView } from '../../containers/QueryView';
 import { StackHeader } from '../../containers/StackHeader';
 import { useCurrentUser } from '../../hooks/me';
 import { useCreateMeeting, useMeeting, useUpdateMeeting } from '../../hooks/meetings';
+import { useClientId } from '../../hooks/useClientId';
 import { t } from '../../i18n';
-import type { NewMeeting } from '../../services/api/meetings';
 import type { Meeting } from '../../types/calendar';
 import type { RootScreenProps } from '../../types/navigation';
 import { showSuccessToast } from '../../utils/toast';
@@ -18,7 +17,6 @@ import {
   getChanges,
   toMeetingValues,
   toNewMeeting,
-  type MeetingValues,
 } from './meetingFormValues';
 
 function CreateMeetingForm({ date }: { date?: string }): ReactElement {
@@ -26,20 +24,17 @@ function CreateMeetingForm({ date }: { date?: string }): ReactElement {
   const [firstCompany, ...otherCompanies] = useCurrentUser().managedCompanies;
   const companyId = firstCompany && otherCompanies.length === 0 ? firstCompany.id : '';
   const [defaultValues] = useState(() => createDefaultValues(companyId, date));
-  // One per company, so that a second attempt never edits the meeting of another company.
-  const clientIdByCompany = useRef<Record<string, string>>({});
-
-  function buildRequest(values: MeetingValues): NewMeeting {
-    clientIdByCompany.current[values.companyId] ??= randomUUID();
-    return { ...toNewMeeting(values), clientId: clientIdByCompany.current[values.companyId] };
-  }
-
+  const getClientId = useClientId();
   return (
     <MeetingForm
       mode="create"
       defaultValues={defaultValues}
       mutation={useCreateMeeting()}
-      buildRequest={buildRequest}
+      // One `clientId` per company, so that a second attempt never edits another company's meeting.
+      buildRequest={(values) => ({
+        ...toNewMeeting(values),
+        clientId: getClientId(values.companyId),
+      })}
       onSaved={(meeting) => {
         showSuccessToast(t('calendar.form.created'));
         navigation.dispatch(StackActions.replace('MeetingDetail', { meetingId: meeting.id }));

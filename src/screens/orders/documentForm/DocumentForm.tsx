@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -15,6 +14,7 @@ import { setServerErrors } from '../../../containers/setServerErrors';
 import { useDiscardGuard } from '../../../containers/useDiscardGuard';
 import { useIsOnline } from '../../../hooks/connectivity';
 import { useDocumentUpload } from '../../../hooks/documentUpload';
+import { useClientId } from '../../../hooks/useClientId';
 import { t } from '../../../i18n';
 import type { OrderDetail } from '../../../types/orders';
 import { showSuccessToast } from '../../../utils/toast';
@@ -29,18 +29,13 @@ export function DocumentForm({ order }: { order: OrderDetail }): ReactElement {
   const form = useForm({ resolver: zodResolver(documentSchema), defaultValues: EMPTY_DOCUMENT });
   const { isDirty, errors } = form.formState;
   const { disableGuard } = useDiscardGuard(isDirty);
-
-  // An interrupted upload may be stored. Its `clientId` with other values would return the old ones.
-  function getClientId(values: DocumentValues): string {
-    const { clientId, ...previousValues } = upload.variables ?? {};
-    const isRetry = JSON.stringify(previousValues) === JSON.stringify(values);
-    return clientId && isRetry ? clientId : randomUUID();
-  }
+  const getClientId = useClientId();
 
   function addDocument(values: DocumentValues): void {
     Keyboard.dismiss();
     upload.submit(
-      { ...values, clientId: getClientId(values) },
+      // An interrupted upload may be stored, and its `clientId` would return the old values.
+      { ...values, clientId: getClientId(JSON.stringify(values)) },
       {
         onSuccess() {
           disableGuard();
