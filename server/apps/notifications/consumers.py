@@ -3,13 +3,16 @@ from apps.accounts.models import User
 from apps.accounts.sockets import Frame
 from apps.common.errors import ApplicationError
 from apps.notifications.frames import PushPongFrameSerializer
-from apps.notifications.selectors import has_registered_device, list_unacknowledged_notifications
+from apps.notifications.selectors import (
+    get_pending_notification_id,
+    has_registered_device,
+    list_unacknowledged_notifications,
+)
 
 
 def build_pong_frame(user: User) -> Frame:
     """Name the newest unacknowledged notification, so that the app detects a lost frame."""
-    notification_ids = list_unacknowledged_notifications(user=user).values_list("id", flat=True)
-    notification_id = notification_ids.first() if has_registered_device(user=user) else None
+    notification_id = get_pending_notification_id(user=user)
     return PushPongFrameSerializer({"notification_id": notification_id}).data
 
 
