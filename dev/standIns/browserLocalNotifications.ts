@@ -1,3 +1,5 @@
+import { focusManager } from '@tanstack/react-query';
+
 import type {
   LocalNotifications,
   NotificationData,
@@ -47,8 +49,9 @@ export function createBrowserLocalNotifications(): LocalNotifications {
     async openSystemSettings() {
       if (!confirm('System settings: allow notifications?')) return;
       localStorage.setItem(PERMISSION_KEY, 'granted');
-      // Returning from the system's settings changes `AppState`, which this event drives in a browser.
-      document.dispatchEvent(new Event('visibilitychange'));
+      // On a phone, the app leaves the foreground for the settings and then returns.
+      focusManager.setFocused(false);
+      focusManager.setFocused(true);
     },
   };
 }
