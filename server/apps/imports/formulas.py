@@ -2,12 +2,25 @@
 
 import re
 
-FORMULA_PATTERN = re.compile(r"'*\s*[=+\-@\uff1d\uff0b\uff0d\uff20]")
+FORMULA_START = r"[=+\-@\uff1d\uff0b\uff0d\uff20]"
+# A spreadsheet that expects another delimiter also starts a cell after a semicolon, a tab or a
+# line break. Each pair is such a position, and what may lie between it and a formula.
+CELL_STARTS = [("^", r"['\"\s]"), (r"(?<=[;\t\r\n])", r"(?:['\"]|[^\S\t\r\n])")]
+
+
+def build_pattern(prefix: str) -> re.Pattern[str]:
+    return re.compile(
+        "|".join(f"{start}{prefix}(?={filler}*{FORMULA_START})" for start, filler in CELL_STARTS)
+    )
+
+
+UNESCAPED_PATTERN = build_pattern("")
+ESCAPED_PATTERN = build_pattern("'")
 
 
 def escape_formula(text: str) -> str:
-    return f"'{text}" if FORMULA_PATTERN.match(text) else text
+    return UNESCAPED_PATTERN.sub("'", text)
 
 
 def unescape_formula(text: str) -> str:
-    return text[1:] if text.startswith("'") and FORMULA_PATTERN.match(text) else text
+    return ESCAPED_PATTERN.sub("", text) if "'" in text else text

@@ -62,13 +62,20 @@ def test_export_imports_back_unchanged(kind, file_type, export_file):
     assert (problems, list(report.outcome_counts)) == ([], ["unchanged"])
 
 
-@pytest.mark.parametrize("name", [FORMULA, "+1", "-1", "@SUM(A1)", "\t=1"])
+@pytest.mark.parametrize("name", [FORMULA, "+1", "-1", "@SUM(A1)", " =1"])
 def test_csv_text_is_no_formula(name, export_file):
     CompanyFactory(name=name)
 
     (row,) = csv.DictReader(export_file("companies", "csv").read_text().splitlines())
 
     assert row["name"] == f"'{name}"
+
+
+@pytest.mark.parametrize("delimiter", [";", "\t", "\n"])
+def test_csv_text_is_no_formula_after_another_delimiter(delimiter, export_file):
+    CompanyFactory(name=f"Bakery{delimiter}=1+1")
+
+    assert f"Bakery{delimiter}'=1+1" in export_file("companies", "csv").read_text()
 
 
 def test_workbook_text_is_no_formula(export_file):

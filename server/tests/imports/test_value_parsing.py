@@ -160,7 +160,7 @@ def test_any_text_gives_a_value_or_a_cell_error(column, text):
     assert isinstance(value, str | int | list | Decimal | date | InvalidValueError | None)
 
 
-@given(st.text("'=+-@ \ta"))
+@given(st.text("'\"=+-@ ;\t\na"))
 def test_formula_escape_is_reversible(text):
     assert unescape_formula(escape_formula(text)) == text
 
