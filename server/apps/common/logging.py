@@ -67,7 +67,7 @@ def redact_exceptions(record: logging.LogRecord) -> None:
         record.exc_info = None
 
 
-class TokenRedactionFilter(logging.Filter):
+class RedactionFilter(logging.Filter):
     """Removes tokens from logged URLs, and exception messages, which can quote tokens and input."""
 
     def filter(self, record: logging.LogRecord) -> bool:

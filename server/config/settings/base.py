@@ -93,13 +93,13 @@ EMAIL_TIMEOUT = 10
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "filters": {"redact_tokens": {"()": "apps.common.logging.TokenRedactionFilter"}},
+    "filters": {"redact": {"()": "apps.common.logging.RedactionFilter"}},
     "formatters": {"plain": {"format": "{asctime} {levelname} {name} {message}", "style": "{"}},
     "handlers": {
         "console": {
             "class": "logging.StreamHandler",
             "formatter": "plain",
-            "filters": ["redact_tokens"],
+            "filters": ["redact"],
         }
     },
     "root": {"handlers": ["console"], "level": "WARNING"},

@@ -4,7 +4,7 @@ from unittest.mock import patch
 import pytest
 from django.db import OperationalError
 
-from apps.common.logging import TokenRedactionFilter
+from apps.common.logging import RedactionFilter
 from tests.support.pages import PageClient
 
 
@@ -63,6 +63,6 @@ def test_database_outage_returns_503(customer_api):
 def test_log_filter_redacts_token(path):
     record = logging.makeLogRecord({"msg": '"WebSocket %s" [accepted]', "args": (path,)})
 
-    TokenRedactionFilter().filter(record)
+    RedactionFilter().filter(record)
 
     assert "secret" not in record.getMessage()

@@ -8,7 +8,7 @@ from celery import Task
 from django.db import IntegrityError, transaction
 
 from apps.accounts.tasks import broadcast_user_frame
-from apps.common.logging import TokenRedactionFilter
+from apps.common.logging import RedactionFilter
 from tests.accounts.factories import CustomerFactory
 from tests.inquiries.factories import build_inquiry_body
 
@@ -23,7 +23,7 @@ def log():
     handler = next(
         handler
         for handler in logging.getLogger().handlers
-        if any(isinstance(log_filter, TokenRedactionFilter) for log_filter in handler.filters)
+        if any(isinstance(log_filter, RedactionFilter) for log_filter in handler.filters)
     )
     previous_stream = handler.setStream(StringIO())
     yield handler.stream
