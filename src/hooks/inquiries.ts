@@ -25,6 +25,7 @@ import {
 import type { QueryParams, Schemas } from '../types/api';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useCursorQuery, type CursorQueryResult } from './useCursorQuery';
+import { useRetryToastExpiry } from './useRetryToastExpiry';
 
 type InquiryFilters = Omit<QueryParams<'/inquiries'>, 'cursor'>;
 
@@ -82,7 +83,7 @@ export function useInquiry(inquiryId: string): UseQueryResult<Inquiry> {
 /** Deletes the draft on success, even when its screen has been closed. */
 export function useSendInquiryDraft(): ApiMutation<SentInquiry, DraftSubmission> {
   const services = useServices();
-  return useApiMutation({
+  const mutation = useApiMutation({
     mutationFn: (submission: DraftSubmission) =>
       sendInquiry(services.api, buildNewInquiry(submission)),
     onSuccess({ inquiry }, { draft, attachmentIds }) {
@@ -91,6 +92,8 @@ export function useSendInquiryDraft(): ApiMutation<SentInquiry, DraftSubmission>
       cacheInquiry(services.queryClient, inquiry);
     },
   });
+  useRetryToastExpiry(mutation.error);
+  return mutation;
 }
 
 interface ReplySubmission {
@@ -103,7 +106,7 @@ export function useReplyToInquiry(
   inquiryId: string,
 ): ApiMutation<Schemas['Message'], ReplySubmission> {
   const { api, queryClient } = useServices();
-  return useApiMutation({
+  const mutation = useApiMutation({
     mutationFn: ({ reply }: ReplySubmission) => replyToInquiry(api, inquiryId, reply),
     onSuccess(message, { clearDraft }) {
       clearDraft();
@@ -115,6 +118,8 @@ export function useReplyToInquiry(
       cacheInquiry(queryClient, { ...inquiry, messages });
     },
   });
+  useRetryToastExpiry(mutation.error);
+  return mutation;
 }
 
 export function useCloseInquiry(

@@ -168,3 +168,15 @@ test('discards the draft after a confirmation', async () => {
 
   expect(useInquiryDraftStore.getState().drafts).toEqual([]);
 });
+
+test('offers no Retry of the failed text once it is sent again', async () => {
+  const { api } = await renderForm(undefined, { [CREATE_ROUTE]: createErrorResponse(503) });
+  await fillForm();
+  await pressButton('Send');
+  await screen.findByRole('button', { name: 'Retry' });
+  api.setRoutes({ [CREATE_ROUTE]: NO_RESPONSE });
+
+  await pressButton('Send');
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull());
+});
