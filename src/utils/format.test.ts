@@ -1,4 +1,10 @@
-import { formatBadgeCount, formatFileSize, formatQuantity, getInitials, joinDetails } from './format';
+import {
+  formatBadgeCount,
+  formatFileSize,
+  formatQuantity,
+  getInitials,
+  joinDetails,
+} from './format';
 
 test.each([
   [0, '0 B'],

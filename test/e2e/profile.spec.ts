@@ -108,7 +108,5 @@ test('signing out leaves nothing on the device', async ({ openApp, control, comp
 
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
-  await expect
-    .poll(() => readDeviceStorage(page))
-    .toEqual({ entries: {}, fileUrls: [] });
+  await expect.poll(() => readDeviceStorage(page)).toEqual({ entries: {}, fileUrls: [] });
 });
