@@ -2,6 +2,7 @@ from apps.accounts.consumers import UserConsumer
 from apps.accounts.models import User
 from apps.accounts.sockets import Frame
 from apps.common.errors import ApplicationError
+from apps.common.rate_limit import enforce_rate_limit
 from apps.notifications.frames import PushPongFrameSerializer
 from apps.notifications.selectors import (
     get_pending_notification_id,
@@ -12,6 +13,7 @@ from apps.notifications.selectors import (
 
 def build_pong_frame(user: User) -> Frame:
     """Name the newest unacknowledged notification, so that the app detects a lost frame."""
+    enforce_rate_limit(f"push:{user.sign_in_id}")
     notification_id = get_pending_notification_id(user=user)
     return PushPongFrameSerializer({"notification_id": notification_id}).data
 

@@ -87,6 +87,15 @@ def test_frame_past_the_limit_gets_an_error_with_its_client_id(open_socket, cust
     assert (error["code"], error["clientId"]) == ("throttled", "second")
 
 
+def test_push_ping_past_the_limit_gets_an_error(open_socket, customer_api):
+    push = open_socket("/push", customer_api.tokens.access)
+    push.send({"type": "ping"})
+
+    push.send({"type": "ping"})
+
+    assert push.receive_type("error")["code"] == "throttled"
+
+
 def test_request_is_admitted_while_redis_is_down(customer_api, unresponsive_redis):
     assert customer_api.get("/me").status_code == 200
 
