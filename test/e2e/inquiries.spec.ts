@@ -65,6 +65,7 @@ test("a claim with its details reaches the manager's inbox", async ({
   await getButton(page, /^Order,/).click();
   await page.getByRole('searchbox').fill(order.number);
   await page.getByRole('radio', { name: order.number }).click();
+  await expect(page.getByRole('radio')).toHaveCount(0);
   await fillInquiry(page, 'Torn bags', 'Six bags arrived torn.');
   await getButton(page, /^Affected item,/).click();
   await page.getByRole('radio', { name: 'Waxy Maize Starch' }).click();
