@@ -9,6 +9,7 @@ import { QueryList } from '../../containers/QueryList';
 import { TabHeader } from '../../containers/TabHeader';
 import { useInquiries, useInquiryCounts } from '../../hooks/inquiries';
 import { useCurrentUser } from '../../hooks/me';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { t } from '../../i18n';
 import type { InquiryStatus, InquirySummary } from '../../services/api/inquiries';
 import type { TabScreenProps } from '../../types/navigation';
@@ -17,7 +18,6 @@ import { joinDetails } from '../../utils/format';
 import { formatWaitingTime } from './formatWaitingTime';
 import { getTypePill } from './pills';
 import { ReceivedOrdersShortcut } from './ReceivedOrdersShortcut';
-import { useMinuteClock } from './useMinuteClock';
 
 const STATUSES = ['open', 'answered', 'closed'] as const;
 
@@ -27,7 +27,7 @@ export function ManagerInboxScreen({ navigation }: TabScreenProps<'Inbox'>): Rea
   const inquiries = useInquiries({ status: [status], companyId });
   const counts = useInquiryCounts(companyId).data;
   const company = useCurrentUser().managedCompanies.find(({ id }) => id === companyId);
-  const nowMs = useMinuteClock();
+  const nowMs = useCurrentTime();
 
   function getChipCount(chipStatus: InquiryStatus): number | undefined {
     const count = counts ? counts.qa[chipStatus] + counts.cc[chipStatus] : 0;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HeroTitle } from '../../components/HeroTitle';
 import { Panel } from '../../components/Panel';
 import { Pill } from '../../components/Pill';
 import { TagList } from '../../components/TagList';
@@ -8,8 +9,6 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import type { ProductCard } from '../../services/api/products';
 import { joinDetails } from '../../utils/format';
-
-const MAX_HERO_NAME_LENGTH = 40;
 
 interface ProductHeroProps {
   product: ProductCard;
@@ -23,9 +22,7 @@ export function ProductHero({ product, description }: ProductHeroProps): ReactEl
     <Panel>
       <View>
         <Text variant="captionStrong">{joinDetails(code, form)}</Text>
-        <Text role="heading" variant={name.length > MAX_HERO_NAME_LENGTH ? 'title' : 'hero'}>
-          {name}
-        </Text>
+        <HeroTitle>{name}</HeroTitle>
       </View>
       {isArchived && <Pill label={t('products.archived')} tone="orange" />}
       <TagList labels={[...industries, ...applications]} />
