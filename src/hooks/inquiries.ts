@@ -25,7 +25,6 @@ import {
 import type { QueryParams, Schemas } from '../types/api';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useCursorQuery, type CursorQueryResult } from './useCursorQuery';
-import { useRetryToastExpiry } from './useRetryToastExpiry';
 
 type InquiryFilters = Omit<QueryParams<'/inquiries'>, 'cursor'>;
 
@@ -83,7 +82,7 @@ export function useInquiry(inquiryId: string): UseQueryResult<Inquiry> {
 /** Deletes the draft on success, even when its screen has been closed. */
 export function useSendInquiryDraft(): ApiMutation<SentInquiry, DraftSubmission> {
   const services = useServices();
-  const mutation = useApiMutation({
+  return useApiMutation({
     mutationFn: (submission: DraftSubmission) =>
       sendInquiry(services.api, buildNewInquiry(submission)),
     onSuccess({ inquiry }, { draft, attachmentIds }) {
@@ -92,8 +91,6 @@ export function useSendInquiryDraft(): ApiMutation<SentInquiry, DraftSubmission>
       cacheInquiry(services.queryClient, inquiry);
     },
   });
-  useRetryToastExpiry(mutation.error);
-  return mutation;
 }
 
 interface ReplySubmission {
@@ -106,7 +103,7 @@ export function useReplyToInquiry(
   inquiryId: string,
 ): ApiMutation<Schemas['Message'], ReplySubmission> {
   const { api, queryClient } = useServices();
-  const mutation = useApiMutation({
+  return useApiMutation({
     mutationFn: ({ reply }: ReplySubmission) => replyToInquiry(api, inquiryId, reply),
     onSuccess(message, { clearDraft }) {
       clearDraft();
@@ -118,8 +115,6 @@ export function useReplyToInquiry(
       cacheInquiry(queryClient, { ...inquiry, messages });
     },
   });
-  useRetryToastExpiry(mutation.error);
-  return mutation;
 }
 
 export function useCloseInquiry(

@@ -1,11 +1,11 @@
 import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { isApiError } from '../services/api/apiError';
 import { getErrorMessage } from '../services/api/errorMessage';
 import { checkOnline, showRetryToast } from '../services/networkToasts';
-import { showErrorToast } from '../utils/toast';
+import { showErrorToast, type HideToast } from '../utils/toast';
 
 interface ApiMutationOptions<Result, Variables, Context> extends Pick<
   UseMutationOptions<Result, Error, Variables, Context>,
@@ -54,6 +54,10 @@ export function useApiMutation<Result, Variables = void, Context = unknown>({
     },
   });
 
+  // Retry repeats the failed variables, so its toast ends at the next submit and on unmount.
+  const hideRetryToast = useRef<HideToast>(undefined);
+  useEffect(() => () => hideRetryToast.current?.(), []);
+
   function showFailure(error: unknown, retry: () => void): void {
     reportError(error);
     if (isApiError(error, 'refused')) {
@@ -61,7 +65,7 @@ export function useApiMutation<Result, Variables = void, Context = unknown>({
         showErrorToast(getErrorMessage(error));
       }
     } else if (!isApiError(error, 'cancelled')) {
-      showRetryToast(error, retry);
+      hideRetryToast.current = showRetryToast(error, retry);
     }
   }
 
@@ -75,6 +79,7 @@ export function useApiMutation<Result, Variables = void, Context = unknown>({
         submit(variables, callbacks);
       }
     };
+    hideRetryToast.current?.();
     isSubmitting.current = true;
     mutation
       .mutateAsync(variables, {

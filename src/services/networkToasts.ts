@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import { t } from '../i18n';
-import { showErrorToast, showOfflineToast } from '../utils/toast';
+import { showErrorToast, showOfflineToast, type HideToast } from '../utils/toast';
 import { getErrorMessage } from './api/errorMessage';
 
 /** Guards an action that needs the server: when offline, shows the offline toast and returns false. */
@@ -13,8 +13,8 @@ export function checkOnline(): boolean {
   return isOnline;
 }
 
-export function showRetryToast(error: unknown, retry: () => void): void {
-  showErrorToast(getErrorMessage(error), {
+export function showRetryToast(error: unknown, retry: () => void): HideToast {
+  return showErrorToast(getErrorMessage(error), {
     action: { label: t('common.actions.retry'), onPress: retry },
   });
 }

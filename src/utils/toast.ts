@@ -19,9 +19,12 @@ export interface ToastContent extends ToastOptions {
   icon: IconName;
 }
 
+/** Hides one toast, unless another has replaced it. */
+export type HideToast = () => void;
+
 let visibleToast: ToastContent | null = null;
 
-function showToast(content: ToastContent): void {
+function showToast(content: ToastContent): HideToast {
   visibleToast = content;
   Toast.show({
     type: 'default',
@@ -31,14 +34,17 @@ function showToast(content: ToastContent): void {
       if (visibleToast === content) visibleToast = null;
     },
   });
+  return () => {
+    if (visibleToast === content) Toast.hide();
+  };
 }
 
 export function showSuccessToast(message: string, options?: ToastOptions): void {
   showToast({ message, icon: 'checkmark-circle-outline', ...options });
 }
 
-export function showErrorToast(message: string, options?: ToastOptions): void {
-  showToast({ message, icon: 'alert-circle-outline', ...options });
+export function showErrorToast(message: string, options?: ToastOptions): HideToast {
+  return showToast({ message, icon: 'alert-circle-outline', ...options });
 }
 
 export function showInfoToast(message: string, options?: ToastOptions): void {

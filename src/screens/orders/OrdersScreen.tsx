@@ -24,6 +24,7 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
           !isManager && (
             <IconButton
               icon="add"
+              color="accent"
               iconSize={28}
               accessibilityLabel={t('orders.list.newOrder')}
               onPress={() => navigation.navigate('OrderForm')}
