@@ -58,7 +58,10 @@ export function useFileActions(source: DownloadSource): FileActions {
     const isRemoved = result.status === 'httpError' && result.httpStatus === 404;
     // The cached record is outdated: its file was withdrawn or replaced.
     if (isRemoved || result.status === 'sizeMismatch') invalidateAllResources(services.queryClient);
-    if (isRemoved) return showErrorToast(t('downloads.errors.removed'), { detail: fileName });
+    if (isRemoved) {
+      showErrorToast(t('downloads.errors.removed'), { detail: fileName });
+      return;
+    }
     showErrorToast(t('downloads.errors.failed'), {
       detail: fileName,
       action: { label: t('common.actions.retry'), onPress: () => void download(method) },

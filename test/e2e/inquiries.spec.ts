@@ -128,11 +128,11 @@ test('a draft survives a reload', async ({ openApp, company }) => {
 test('a reply draft survives a reload', async ({ openApp, company, createApiClient }) => {
   const { id } = await createInquiry(await createApiClient(company.customer));
   const page = await openApp(company.customer, `/inquiries/${id}`);
-  await getTextField(page, 'Write a reply').fill('One more thing');
+  await getTextField(page, 'Write a reply').fill('One more question');
 
   await page.reload();
 
-  await expect(getTextField(page, 'Write a reply')).toHaveValue('One more thing');
+  await expect(getTextField(page, 'Write a reply')).toHaveValue('One more question');
 });
 
 test('a lost response, a reload and a second send store one inquiry', async ({
