@@ -17,7 +17,7 @@ ARCHIVED_CODE = "ST-2900"
 BOOKMARKED_CODES = ["HC-0710", "ST-4410", "ST-2140"]
 
 NUTRIENTS = ["Energy (kcal)", "Carbohydrate (g)", "Fiber (g)", "Protein (g)", "Fat (g)"]
-NUTRITION_BY_CODE: dict[str, tuple[float, ...]] = {
+NUTRITION_BY_CODE: dict[str, list[float]] = {
     "ST-2140": [352, 87.5, 0, 0.3, 0.1],
     "ST-3305": [372, 92.8, 0, 0.1, 0.1],
     "ST-4410": [196, 10.5, 76, 0.4, 0.1],
