@@ -21,7 +21,7 @@ async def iterate_in_thread(chunks: Iterator[bytes]) -> AsyncIterator[bytes]:
 
 
 class RequestMiddleware:
-    """The only middleware: API requests skip the session and CSRF work that pages need."""
+    """Gives pages their session and CSRF handling, which API requests skip."""
 
     def __init__(self, get_response: Handler) -> None:
         self.get_api_response = get_response
